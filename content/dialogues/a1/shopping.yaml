@@ -91,21 +91,21 @@
 - id: d-1802
   level: A1
   topic: Shopping
-  title: Just looking
+  title: A coffee in the clothes store
   voices: { Clerk: female, Dev: male }
   sentences:
     - id: s-1802-00
       speaker: Clerk
-      english: Hi, can I help you?
-      korean: 안녕하세요, 도와드릴까요?
+      english: Sorry, no drinks in the store.
+      korean: 죄송하지만 음료는 매장에 들고 오실 수 없어요.
+      notes:
+        - phrase: no drinks
+          meaning: 음료 반입 금지
+          explanation: no 뒤에 명사만 붙이면 금지하는 말이 돼요. 가게 문의 안내문에도 자주 보여요.
     - id: s-1802-01
       speaker: Dev
-      english: No, thanks. I'm just looking.
-      korean: 괜찮아요. 그냥 구경하는 거예요.
-      notes:
-        - phrase: just looking
-          meaning: 그냥 구경 중인
-          explanation: 혼자 둘러보고 싶을 때 써요. 아이쇼핑은 영어에서 쓰지 않는 말이에요.
+      english: Oh, can I leave it with you?
+      korean: 아, 그럼 좀 맡겨도 될까요?
 
 - id: d-1803
   level: A1
