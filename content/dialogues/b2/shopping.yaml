@@ -56,25 +56,25 @@
 - id: d-2101
   level: B2
   topic: Shopping
-  title: The shrinking bag of chips
+  title: Three sizes in one afternoon
   voices: { Lorna: female, Miles: male }
   sentences:
     - id: s-2101-00
       speaker: Lorna
-      english: Is it just me, or has this bag gotten smaller since last month?
-      korean: 내 기분 탓인가, 아니면 이 과자 봉지가 지난달보다 작아진 건가?
+      english: Is it just me, or have I been three different sizes in three different stores?
+      korean: 내 기분 탓인가, 아니면 매장 세 군데에서 내 사이즈가 다 달랐던 건가?
       notes:
         - phrase: Is it just me
           meaning: 나만 그렇게 느끼나
           explanation: 뒤에 or와 의문문을 이어서 상대도 같은 느낌인지 확인해요.
     - id: s-2101-01
       speaker: Miles
-      english: They've shaved off two ounces and kept the price exactly where it was.
-      korean: 2온스를 슬쩍 줄이고 가격은 그대로 뒀네.
+      english: Some brands deliberately label everything smaller, on the theory that flattered customers spend more.
+      korean: 기분 좋아진 손님이 돈을 더 쓴다고 보고 일부러 치수를 작게 표시하는 브랜드도 있대.
     - id: s-2101-02
       speaker: Lorna
-      english: I'd honestly rather they raised the price than assumed I wouldn't notice.
-      korean: 내가 모를 거라고 생각하느니 솔직히 그냥 값을 올렸으면 좋겠어.
+      english: How insulting. Anyway, let's head back to the place where I was a four.
+      korean: 사람을 뭘로 보고. 아무튼 내가 4 사이즈였던 그 가게로 다시 가자.
 
 - id: d-2102
   level: B2
@@ -233,61 +233,65 @@
 - id: d-2104
   level: B2
   topic: Shopping
-  title: Nine days out of warranty
-  voices: { Hector: male, Agent: female }
+  title: The advertised washer is never in stock
+  voices: { Hector: male, Saleswoman: female }
   sentences:
     - id: s-2104-00
       speaker: Hector
-      english: My washing machine died on Monday, exactly nine days after the warranty ran out.
-      korean: 월요일에 세탁기가 고장 났어요. 보증이 끝난 지 딱 9일 만에요.
+      english: I'm here for the three-hundred-dollar washing machine that was in this morning's flyer.
+      korean: 오늘 아침 전단에 나온 300달러짜리 세탁기를 사러 왔는데요.
     - id: s-2104-01
-      speaker: Agent
-      english: I sympathize, but strictly speaking, the repair would be at your own expense.
-      korean: 사정은 안타깝지만 원칙적으로는 수리비를 고객님이 부담하셔야 합니다.
+      speaker: Saleswoman
+      english: Those were snapped up right away, but frankly, you wouldn't have been happy with it.
+      korean: 그건 순식간에 다 나갔는데 솔직히 사셨어도 만족 못 하셨을 거예요.
       notes:
-        - phrase: at your own expense
-          meaning: 본인 부담으로
-          explanation: 비용을 누가 내는지 밝히는 격식 있는 표현이에요.
+        - phrase: snapped up
+          meaning: 순식간에 팔려 나간
+          explanation: snap up은 싸거나 귀한 물건을 놓칠세라 재빨리 산다는 뜻이에요.
     - id: s-2104-02
-      speaker: Hector
-      english: If you check your records, you'll see I reported a grinding noise in August.
-      korean: 기록을 보시면 제가 8월에 뭐가 갈리는 소리가 난다고 접수한 게 있을 거예요.
+      speaker: Saleswoman
+      english: This one's in a different league altogether, and it's only five hundred more.
+      korean: 이건 아예 급이 다른 제품인데 500달러만 더 내시면 돼요.
+      notes:
+        - phrase: in a different league
+          meaning: 급이 다른
+          explanation: 스포츠 리그에서 온 말로, 비교가 안 될 만큼 수준 차이가 난다는 뜻이에요.
     - id: s-2104-03
       speaker: Hector
-      english: I was told it was perfectly normal and would go away on its own.
-      korean: 그때는 지극히 정상이고 저절로 없어질 거라고 했고요.
+      english: You opened six minutes ago, and I was the first one through the door.
+      korean: 문 연 지 6분 됐고 제가 제일 먼저 들어왔는데요.
     - id: s-2104-04
-      speaker: Agent
-      english: You're right, and frankly, we ought to have sent a technician back then.
-      korean: 맞네요. 솔직히 그때 기사를 보내 드렸어야 했습니다.
+      speaker: Saleswoman
+      english: Well, the flyer does say that quantities may vary by location.
+      korean: 음, 전단에 매장별로 수량이 다를 수 있다고 적혀 있긴 해요.
     - id: s-2104-05
-      speaker: Agent
-      english: As a gesture of goodwill, I can cover the parts but not the labor.
-      korean: 고객 배려 차원에서 부품비는 저희가 부담하겠지만 공임은 어렵습니다.
-      notes:
-        - phrase: a gesture of goodwill
-          meaning: 호의의 표시
-          explanation: 회사가 책임은 인정하지 않으면서 보상해 줄 때 흔히 쓰는 말이에요.
-    - id: s-2104-06
       speaker: Hector
-      english: With all due respect, it's hardly goodwill if the problem started under warranty.
-      korean: 죄송하지만 보증 기간에 시작된 문제라면 그걸 배려라고 하긴 어렵죠.
+      english: If the quantity was zero, that sounds an awful lot like a bait and switch.
+      korean: 그 수량이 0이었다면 영락없는 미끼 상술 같은데요.
       notes:
-        - phrase: With all due respect
-          meaning: 외람되지만
-          explanation: 예의를 갖추는 말이지만 뒤에는 대개 강한 반박이 이어져요.
+        - phrase: a bait and switch
+          meaning: 미끼 상술
+          explanation: 팔 생각이 없는 싼 상품으로 손님을 끈 뒤 비싼 것을 권하는 수법이에요.
+    - id: s-2104-06
+      speaker: Saleswoman
+      english: I wouldn't go that far, but I suppose I could write you a rain check.
+      korean: 그렇게까지 말씀하실 일은 아니지만 나중에 그 가격에 사실 수 있는 구매권은 써 드릴게요.
+      notes:
+        - phrase: a rain check
+          meaning: 품절 상품의 할인가 보장권
+          explanation: 약속을 미룰 때도 쓰지만, 매장에서는 재입고 때 할인가로 사게 해 주는 표를 말해요.
     - id: s-2104-07
-      speaker: Agent
-      english: I can't argue with that, so let me reopen the August case instead.
-      korean: 반박할 수가 없네요. 그럼 8월 접수 건을 다시 여는 걸로 하겠습니다.
+      speaker: Hector
+      english: Please do, and I'd like a delivery date on it while you're at it.
+      korean: 그렇게 해 주세요. 쓰시는 김에 배송 날짜도 적어 주시고요.
     - id: s-2104-08
-      speaker: Agent
-      english: That way the whole repair is covered, and someone can come on Friday.
-      korean: 그러면 수리비 전액이 보증 처리되고 금요일에 방문할 수 있습니다.
+      speaker: Saleswoman
+      english: Actually, it's just occurred to me that there might be one left in the back.
+      korean: 아, 방금 생각났는데 창고에 한 대 남아 있을지도 모르겠네요.
     - id: s-2104-09
       speaker: Hector
-      english: Friday works, since that's roughly when I run out of clean shirts.
-      korean: 금요일 좋아요. 깨끗한 셔츠가 딱 그때쯤 떨어지거든요.
+      english: Somehow I had a feeling there might be, so I brought my truck.
+      korean: 왠지 그럴 것 같아서 트럭을 가져왔습니다.
 
 - id: d-2105
   level: B2
