@@ -344,8 +344,8 @@
       korean: 이대로 신고 가도 돼요?
     - id: s-1806-09
       speaker: Clerk
-      english: Of course, but pay first!
-      korean: 물론이죠, 계산부터 하시고요!
+      english: Of course. Here's a bag for your old ones.
+      korean: 물론이죠. 신고 오신 신발 담을 봉투 여기 있어요.
 
 - id: d-1807
   level: A1
@@ -1571,6 +1571,6 @@
       english: Can you get two more?
       korean: 두 개 더 꺼내 줄래요?
     - id: s-1830-08
-      speaker: Edith
-      english: I don't meet tall people every day.
-      korean: 키 큰 사람을 매일 만나는 게 아니라서요.
+      speaker: Jamal
+      english: Sure. I can put them in your cart.
+      korean: 그럼요. 카트에 넣어 드릴게요.
