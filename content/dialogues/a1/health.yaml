@@ -210,8 +210,8 @@
           explanation: Don't보다 부드러운 조언이에요. 뒤에 동사원형이 와요.
     - id: s-3404-08
       speaker: Yuna
-      english: My husband will love that.
-      korean: 남편이 아주 좋아하겠네요.
+      english: Okay, I'll stay home and rest.
+      korean: 네, 집에서 쉴게요.
 
 - id: d-3405
   level: A1
@@ -1380,8 +1380,8 @@
       korean: 오늘이 무슨 요일이냐?
     - id: s-3426-17
       speaker: Elena
-      english: Tuesday. Next time, I'm bringing a calendar.
-      korean: 화요일이요. 다음엔 달력을 가져올게요.
+      english: It's Tuesday, so open this one.
+      korean: 화요일이니까 이 칸을 여세요.
 
 - id: d-3427
   level: A1
@@ -1427,8 +1427,8 @@
       korean: 어, 괜찮은데.
     - id: s-3427-07
       speaker: Wendy
-      english: Nate, stop! That's my lunch!
-      korean: 네이트, 그만 먹어! 내 점심이야!
+      english: Good. You can have half.
+      korean: 잘됐다. 반은 너 먹어.
 
 - id: d-3428
   level: A1
@@ -1697,5 +1697,5 @@
       korean: 저녁반도 있어.
     - id: s-3433-07
       speaker: Drew
-      english: I'm not a water person, either.
-      korean: 난 물하고도 안 친해.
+      english: Okay, I can try that one.
+      korean: 그래, 그건 해 볼 수 있겠다.
