@@ -11,7 +11,7 @@
       notes:
         - phrase: appointment
           meaning: (진료) 예약
-          explanation: 병원이나 미용실 예약은 appointment, 식당이나 호텔 예약은 reservation이에요.
+          explanation: 보통 병원이나 미용실 예약은 appointment, 식당이나 호텔 예약은 reservation이에요.
     - id: s-3500-01
       speaker: Dylan
       english: Could I change it to another day?
@@ -183,8 +183,8 @@
       korean: 가슴에 하얀 네모가 생겼어.
     - id: s-3503-08
       speaker: Jenna
-      english: Well, I hope it was a good book.
-      korean: 그 책이 재미라도 있었길 바란다.
+      english: From your book? Wait here, I'll get some cream.
+      korean: 책 자국이야? 여기 있어, 연고 가져올게.
 
 - id: d-3504
   level: A2
@@ -509,8 +509,8 @@
       korean: 행크가 만든 거라 예의상 가만있었지.
     - id: s-3509-09
       speaker: Hank
-      english: Next time, please be rude.
-      korean: 다음엔 제발 예의 차리지 마.
+      english: I'm sorry, Suji. I'll throw the rest away.
+      korean: 미안해, 수지야. 남은 건 버릴게.
 
 - id: d-3510
   level: A2
@@ -812,8 +812,8 @@
       korean: 안 돼. 20분을 헛걸었잖아!
     - id: s-3514-08
       speaker: Neil
-      english: Your legs counted them, at least.
-      korean: 그래도 네 다리는 알아줄 거야.
+      english: Take it with you, and let's finish outside together.
+      korean: 휴대폰 챙겨. 같이 밖에 나가서 마저 채우자.
 
 - id: d-3515
   level: A2
@@ -894,8 +894,8 @@
       korean: 깁스는 가져가도 돼요? 친구들이 사인해 줬거든요.
     - id: s-3516-09
       speaker: Doctor
-      english: You can, but smell it before you decide.
-      korean: 되긴 하는데, 냄새부터 맡아 보고 정하세요.
+      english: Sure, I'll put it in a bag for you.
+      korean: 그럼요, 봉지에 담아 드릴게요.
 
 - id: d-3517
   level: A2
@@ -1156,8 +1156,8 @@
       korean: 그럼 대신 뭘 마셔?
     - id: s-3522-08
       speaker: Dion
-      english: Sparkling water. I close my eyes and pretend.
-      korean: 탄산수. 눈 감고 탄산음료라고 생각하는 거지.
+      english: Sparkling water with a little lemon in it.
+      korean: 레몬을 조금 넣은 탄산수.
       notes:
         - phrase: Sparkling water
           meaning: 탄산수
@@ -1211,8 +1211,8 @@
           explanation: 만일에 대비한다는 뜻으로 문장 끝에 자주 붙여요.
     - id: s-3523-07
       speaker: Farah
-      english: I will. The bee can have my sandwich.
-      korean: 그럴게요. 샌드위치는 벌이나 먹으라죠.
+      english: Okay, I'll tell you if it gets worse.
+      korean: 네, 심해지면 말씀드릴게요.
 
 - id: d-3524
   level: A2
@@ -1310,8 +1310,8 @@
       korean: 네, 그게 다음에 배울 거예요.
     - id: s-3524-16
       speaker: Wes
-      english: I'd better move my afternoon meeting.
-      korean: 오후 회의를 미뤄야겠네요.
+      english: All right, please show me slowly.
+      korean: 알겠어요, 천천히 보여 주세요.
 
 - id: d-3525
   level: A2
@@ -1447,8 +1447,8 @@
       korean: 가끔은 반대쪽으로도 안아 보세요.
     - id: s-3527-07
       speaker: Olga
-      english: Or maybe he could try walking.
-      korean: 아니면 애가 좀 걸어 보든가요.
+      english: I will, and I'll come back next month.
+      korean: 그럴게요, 그리고 다음 달에 또 올게요.
 
 - id: d-3528
   level: A2
@@ -1576,8 +1576,8 @@
       korean: 5분 뒤에 통화가 있는데요.
     - id: s-3530-07
       speaker: Reggie
-      english: A banana only takes two.
-      korean: 바나나는 2분이면 먹어요.
+      english: I'll take the call for you. You need to eat.
+      korean: 통화는 제가 대신 할게요. 뭘 좀 먹어야 해요.
 
 - id: d-3531
   level: A2
