@@ -1094,8 +1094,8 @@
       korean: 말씀하셔서 정말 다행이에요. 진짜 위험할 수도 있었거든요.
     - id: s-3720-08
       speaker: Nurse
-      english: There's been a cancellation at four, provided you can stay away from muffins until then.
-      korean: 네 시에 취소된 자리가 있어요. 그때까지 머핀을 멀리하실 수 있다면요.
+      english: There's been a cancellation at four, so we can fit you in if you don't eat anything else.
+      korean: 네 시에 취소된 자리가 있어서, 더 드시지만 않으면 그때 넣어 드릴 수 있어요.
 
 - id: d-3721
   level: B2
@@ -1557,8 +1557,8 @@
       korean: 특정 장소를 피하게 되기 전에 전문가도 연결해 드리고 싶어요.
     - id: s-3729-08
       speaker: Serena
-      english: You'd better, because I was already planning to switch grocery stores.
-      korean: 그래 주셔야겠어요. 벌써 마트를 바꿀 생각을 하고 있었거든요.
+      english: I'd appreciate that, because I don't want this to start running my life.
+      korean: 그래 주시면 감사하겠어요. 이것 때문에 제 생활이 휘둘리는 건 싫거든요.
 
 - id: d-3730
   level: B2
