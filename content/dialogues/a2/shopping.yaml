@@ -19,7 +19,7 @@
       notes:
         - phrase: anything wrong with
           meaning: ~에 무슨 문제라도
-          explanation: 교환이나 반품 때 직원이 꼭 묻는 말이에요. 문제가 있는 대상은 with 뒤에 와요.
+          explanation: 교환이나 반품 때 직원이 흔히 묻는 말이에요. 문제가 있는 대상은 with 뒤에 와요.
     - id: s-1900-02
       speaker: Colin
       english: No, it's just much too small.
@@ -519,6 +519,10 @@
         - phrase: leave it alone
           meaning: 가만히 두다
           explanation: 만지거나 간섭하지 말라는 뜻으로 사람에게도 써요.
+    - id: s-1909-10
+      speaker: Oscar
+      english: Okay. I'll take the one in the white pot.
+      korean: 알겠어요. 흰 화분에 있는 걸로 할게요.
 
 - id: d-1910
   level: A2
@@ -662,8 +666,8 @@
       korean: 2분이면 돼요.
     - id: s-1912-03
       speaker: Victor
-      english: Maybe next time. My bus leaves in one.
-      korean: 다음에 할게요. 버스가 1분 뒤에 떠나거든요.
+      english: Maybe next time. I have to catch a bus.
+      korean: 다음에 할게요. 버스를 타야 해서요.
       notes:
         - phrase: Maybe next time
           meaning: 다음에 할게요
@@ -1530,8 +1534,8 @@
       korean: 손으로 씻으시는 게 좋아요.
     - id: s-1928-09
       speaker: Lena
-      english: That's fine. My husband does the dishes.
-      korean: 괜찮아요. 설거지는 남편이 하니까요.
+      english: I don't mind that. I'll take the lighter one.
+      korean: 그건 괜찮아요. 가벼운 걸로 할게요.
 
 - id: d-1929
   level: A2
