@@ -50,8 +50,8 @@
       korean: 아니요, 유효 기간도 없고 온라인에서도 쓰실 수 있어요.
     - id: s-2000-08
       speaker: Warren
-      english: All right. Something in my kitchen will break sooner or later.
-      korean: 알겠어요. 어차피 언젠가는 부엌에서 뭐 하나 고장 나겠죠.
+      english: All right, I'll take the credit, since I'll use it sooner or later.
+      korean: 알겠어요, 언젠가는 쓸 테니까 적립금으로 받을게요.
       notes:
         - phrase: sooner or later
           meaning: 언젠가는
@@ -346,12 +346,12 @@
       korean: 백 일 동안 써 보고 결정하시면 되고 수거도 무료예요.
     - id: s-2004-09
       speaker: Hyun
-      english: Then I'll order it, as soon as I feel like getting up.
-      korean: 그럼 주문할게요. 일어날 마음이 생기는 대로요.
+      english: Then I've got nothing to lose, so I'll order the queen size.
+      korean: 그럼 밑져야 본전이니까 퀸 사이즈로 주문할게요.
       notes:
-        - phrase: feel like
-          meaning: ~하고 싶은 기분이다
-          explanation: 뒤에 동사의 ing형을 붙여 그때그때 내키는 일을 말해요.
+        - phrase: nothing to lose
+          meaning: 밑져야 본전
+          explanation: 실패해도 손해가 없으니 해 보자고 마음먹을 때 써요.
 
 - id: d-2005
   level: B1
@@ -436,8 +436,8 @@
       korean: 마지막 한 벌이라 그 뒤에는 다시 매장에 내놔요.
     - id: s-2006-03
       speaker: Emmett
-      english: Then my five o'clock meeting is going to be very short.
-      korean: 그럼 5시 회의는 아주 짧게 끝내야겠네요.
+      english: I'll be back by five thirty, and the name is Emmett.
+      korean: 5시 반까지 다시 올게요. 이름은 에밋이에요.
 
 - id: d-2007
   level: B1
@@ -581,8 +581,8 @@
       korean: 20퍼센트 할인되는데 상자는 없어요.
     - id: s-2009-03
       speaker: Yolanda
-      english: That's fine. I'll put a seat belt on it.
-      korean: 괜찮아요. 안전벨트 매서 싣고 가면 돼요.
+      english: That's fine with me, as long as it comes with the manual.
+      korean: 설명서만 같이 주시면 저는 괜찮아요.
 
 - id: d-2010
   level: B1
@@ -821,8 +821,8 @@
       korean: 40달러요. 직접 조립하시면 다섯 시간쯤 걸리고요.
     - id: s-2013-09
       speaker: Paige
-      english: We built a desk together once, so we'll pay the forty.
-      korean: 둘이 책상을 한번 조립해 봐서 아는데, 40달러 낼게요.
+      english: We'll pay the forty, and Thursday morning works best for us.
+      korean: 40달러 낼게요. 저희는 목요일 오전이 제일 좋아요.
 
 - id: d-2014
   level: B1
@@ -1194,8 +1194,8 @@
       korean: 맞습니다만 차액은 저희가 부담하고 오늘 발송해 드릴게요.
     - id: s-2020-08
       speaker: Marcus
-      english: Go ahead and switch it. She won't care about the color.
-      korean: 그걸로 바꿔 주세요. 아기가 색깔을 따지진 않을 테니까요.
+      english: Go ahead and switch it, and please send me the tracking number.
+      korean: 그걸로 바꿔 주시고 운송장 번호도 보내 주세요.
 
 - id: d-2021
   level: B1
@@ -1231,7 +1231,7 @@
 - id: d-2022
   level: B1
   topic: Shopping
-  title: A fridge that talks
+  title: A fridge with a camera inside
   voices: { Salesman: male-2, Ruth: female, Glen: male }
   sentences:
     - id: s-2022-00
@@ -1284,8 +1284,8 @@
           explanation: 헌 가전이나 가구처럼 크고 무거운 것을 수거해 갈 때 써요.
     - id: s-2022-09
       speaker: Ruth
-      english: We'll take that one, and I'll write him a note about the mustard.
-      korean: 그걸로 할게요. 머스터드는 이 사람한테 메모를 써 주면 돼요.
+      english: That sounds more like us, so could you show us that one?
+      korean: 그게 저희한테 더 맞겠네요. 그걸 좀 보여 주시겠어요?
 
 - id: d-2023
   level: B1
@@ -1484,8 +1484,8 @@
       korean: 바뀐 건 지퍼 색깔뿐이에요.
     - id: s-2026-09
       speaker: Dohyun
-      english: I think I can live with last year's zipper.
-      korean: 작년 지퍼쯤은 참고 살 수 있겠네요.
+      english: Could you check whether you have it in a large?
+      korean: 그게 라지 사이즈로 있는지 확인해 주시겠어요?
 
 - id: d-2027
   level: B1
@@ -1566,8 +1566,8 @@
       korean: 그럼 내일 기사님을 보내 드리고 고객님 키보드 값은 안 받을게요.
     - id: s-2028-08
       speaker: Stefan
-      english: Great, I can't wait to tell my roommate.
-      korean: 좋네요, 얼른 룸메이트한테 말해 줘야겠어요.
+      english: Great, I'll tape up the box and have it ready by nine.
+      korean: 좋아요, 상자를 테이프로 봉해서 9시까지 준비해 둘게요.
 
 - id: d-2029
   level: B1
