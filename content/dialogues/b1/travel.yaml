@@ -172,8 +172,8 @@
       korean: 아닙니다. 바로 키를 가져다드릴게요.
     - id: s-2802-09
       speaker: Marcus
-      english: In that case, give my best to the happy couple.
-      korean: 그렇다면 신랑 신부한테 축하한다고 전해 주세요.
+      english: Thank you. I'll have my things packed in five minutes.
+      korean: 고맙습니다. 5분 안에 짐을 싸 둘게요.
 
 - id: d-2803
   level: B1
@@ -204,7 +204,7 @@
     - id: s-2803-04
       speaker: Grandpa
       english: What's the catch? There's always a catch.
-      korean: 조건이 뭐요? 이런 건 꼭 뭐가 있던데.
+      korean: 숨은 조건이 뭐예요? 이런 건 꼭 조건이 있던데요.
       notes:
         - phrase: What's the catch
           meaning: 숨은 조건이 뭐예요?
@@ -216,7 +216,7 @@
     - id: s-2803-06
       speaker: Grandpa
       english: At my age, five hours is worth at least six hundred.
-      korean: 내 나이에 다섯 시간이면 600달러는 받아야지.
+      korean: 내 나이에 다섯 시간이면 600달러는 받아야죠.
     - id: s-2803-07
       speaker: Agent
       english: I can go up to five hundred, but that's my limit.
@@ -224,15 +224,15 @@
     - id: s-2803-08
       speaker: Grandpa
       english: Add two seats with extra legroom, and it's a deal.
-      korean: 다리 공간 넓은 자리 두 개 얹어 주면 그렇게 합시다.
+      korean: 다리 공간 넓은 자리 두 개 얹어 주면 그렇게 할게요.
       notes:
         - phrase: it's a deal
           meaning: 그렇게 합시다
           explanation: 흥정 끝에 조건을 받아들일 때 하는 말이에요.
     - id: s-2803-09
-      speaker: Noah
-      english: Remind me to bring you when I buy a car.
-      korean: 저 차 살 때 할아버지 꼭 모시고 가야겠어요.
+      speaker: Agent
+      english: I can do that, so let me print your new boarding passes.
+      korean: 그건 가능하니 새 탑승권을 뽑아 드릴게요.
 
 - id: d-2804
   level: B1
@@ -420,8 +420,8 @@
       korean: 벌써 해 드렸고 요금은 안 나가요.
     - id: s-2806-17
       speaker: Clerk
-      english: Just don't eat first, because she'll insist on feeding you.
-      korean: 식사만 하지 말고 가세요, 이모가 꼭 뭘 먹이려고 하시거든요.
+      english: I'll draw you a map and tell her you're on your way.
+      korean: 약도를 그려 드리고 이모한테 지금 가신다고 말해 둘게요.
 
 - id: d-2807
   level: B1
@@ -475,8 +475,8 @@
       korean: 몇 주 걸릴 수도 있으니까 내일 신청하는 게 좋을 거야.
     - id: s-2807-08
       speaker: Andre
-      english: At least I can finally get rid of this awful photo.
-      korean: 그래도 이 끔찍한 사진은 드디어 없애겠네.
+      english: I will, but don't book anything until I have the new one.
+      korean: 그럴게, 근데 새 여권 나올 때까지는 아무것도 예약하지 마.
 
 - id: d-2808
   level: B1
@@ -946,8 +946,8 @@
       korean: 신발을 벗으시고, 불상 쪽으로 발을 뻗지 마세요.
     - id: s-2816-08
       speaker: Derek
-      english: Got it. This is actually cooler than my shorts.
-      korean: 알겠습니다. 이게 반바지보다 오히려 시원하네요.
+      english: Got it. I'll bring this back on my way out.
+      korean: 알겠습니다. 이건 나가는 길에 돌려드릴게요.
 
 - id: d-2817
   level: B1
@@ -1067,8 +1067,8 @@
           explanation: end up 뒤에 ing형을 쓰면 계획에 없던 결과를 말해요.
     - id: s-2819-03
       speaker: Nate
-      english: That reminds me, could you pack an extra charger?
-      korean: 그러고 보니, 충전기 하나 더 챙겨 줄래?
+      english: That's true. I'll get the bigger suitcase out of the closet.
+      korean: 그건 그래. 벽장에서 더 큰 캐리어 꺼내 올게.
 
 - id: d-2820
   level: B1
@@ -1181,8 +1181,8 @@
       korean: 물 많이 드시고, 조금이라도 심해지면 말씀하세요.
     - id: s-2821-08
       speaker: Kelly
-      english: All right, I'll admire the ruins from your terrace.
-      korean: 알겠어요, 유적은 테라스에서 감상할게요.
+      english: All right, I'll lie down now and see how I feel tomorrow.
+      korean: 알겠어요, 지금은 누워 있다가 내일 상태를 볼게요.
 
 - id: d-2822
   level: B1
@@ -1345,8 +1345,8 @@
       korean: 실례가 안 된다면, 보통 얼마씩 주나요?
     - id: s-2825-03
       speaker: Guide
-      english: Ten or fifteen dollars, but wait until you've heard my jokes.
-      korean: 10달러나 15달러인데, 제 농담을 들어 보고 정하세요.
+      english: Ten or fifteen dollars, but you can decide at the end.
+      korean: 10달러나 15달러인데, 끝나고 정하시면 돼요.
 
 - id: d-2826
   level: B1
@@ -1490,8 +1490,8 @@
       korean: 저 야자수 영상 찍어서 보내 드려.
     - id: s-2828-09
       speaker: Owner
-      english: Film it from inside, please, and try not to smile.
-      korean: 안에서 찍으세요, 웃지 않도록 조심하시고요.
+      english: Film it from inside, please, and stay off the beach until it's over.
+      korean: 안에서 찍으시고, 폭풍이 끝날 때까지 해변에는 가지 마세요.
 
 - id: d-2829
   level: B1
