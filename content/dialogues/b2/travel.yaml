@@ -94,8 +94,8 @@
       korean: 출력해 드리고 나서 짐은 제가 직접 옮겨 드리겠습니다.
     - id: s-2900-16
       speaker: Soyeon
-      english: You may regret that offer once you've lifted the big one.
-      korean: 큰 가방을 들어 보시면 그 말을 후회하실지도 몰라요.
+      english: All right, let's go, and I'll be back to check in around noon.
+      korean: 좋아요, 가시죠, 체크인하러 12시쯤 다시 올게요.
 
 - id: d-2901
   level: B2
@@ -172,8 +172,8 @@
           explanation: 받을 수 있는 요금을 안 받는다는 뜻이에요. 발음은 wave와 같아요.
     - id: s-2902-08
       speaker: Gordon
-      english: You might get the same question from everyone in line behind me.
-      korean: 제 뒤에 줄 선 분들도 다 같은 걸 물으실 것 같네요.
+      english: I appreciate it, and please email me a copy of the corrected bill.
+      korean: 고맙습니다, 수정된 계산서는 이메일로 한 부 보내 주세요.
 
 - id: d-2903
   level: B2
@@ -267,8 +267,8 @@
       korean: 그건 할 수 있죠. 꼭 피해야 할 건요?
     - id: s-2903-16
       speaker: Giulia
-      english: Whatever you do, don't stop on a bridge when I'm late for work.
-      korean: 무슨 일이 있어도 제가 지각한 날 다리 위에서 멈춰 서지만 마세요.
+      english: Try not to block the bridges, since they're how the rest of us get to work.
+      korean: 다리는 막지 않도록 해 주세요, 저희한테는 출근길이거든요.
 
 - id: d-2904
   level: B2
@@ -362,7 +362,7 @@
     - id: s-2905-04
       speaker: Conor
       english: And five years later, that's the only meal we still talk about.
-      korean: 그리고 5년이 지난 지금까지 얘기하는 식사는 그것뿐이지.
+      korean: 그리고 5년이 지난 지금도 얘기하는 식사는 그것뿐이지.
     - id: s-2905-05
       speaker: Dahye
       english: What feels like freedom to you honestly just makes me anxious.
@@ -381,8 +381,8 @@
       korean: 오전은 네가 맡고 오후는 완전히 비워 두는 거야.
     - id: s-2905-08
       speaker: Dahye
-      english: I can live with that, provided I get to choose a color for it.
-      korean: 그 정도는 괜찮아, 그 칸 색깔만 내가 고르게 해 주면.
+      english: I can live with that, provided we know where we're having dinner.
+      korean: 저녁 먹을 곳만 정해 둔다면 그 정도는 괜찮아.
 
 - id: d-2906
   level: B2
@@ -503,8 +503,8 @@
       korean: 이제야 좀 마음에 드네, 요리사는 내가 할게.
     - id: s-2907-16
       speaker: Reid
-      english: I've had your cooking, so let's budget for at least two dinners out.
-      korean: 네 요리 먹어 봐서 하는 말인데 외식 두 번은 예산에 넣자.
+      english: Then I'll message the owner tonight and ask about the second week of October.
+      korean: 그럼 오늘 밤에 집주인한테 연락해서 10월 둘째 주가 되는지 물어볼게.
 
 - id: d-2908
   level: B2
@@ -644,8 +644,8 @@
           explanation: If you had shown up에서 if를 빼고 순서를 바꾼 격식 있는 형태예요.
     - id: s-2910-08
       speaker: Sangwoo
-      english: I'll never make fun of my father for arriving four hours early again.
-      korean: 네 시간 일찍 공항 가신다고 아버지 놀리는 일은 다시는 없을 거예요.
+      english: While you're at it, could you correct the return ticket as well?
+      korean: 하시는 김에 돌아오는 표도 정정해 주시겠어요?
 
 - id: d-2911
   level: B2
@@ -730,8 +730,8 @@
           explanation: 기대한 일이 허사가 됐을 때 비꼬듯 말해요.
     - id: s-2912-03
       speaker: Minji
-      english: If you're flexible, there's plenty of space to Alaska in January.
-      korean: 아무 데나 괜찮으면 1월 알래스카행은 자리 많더라.
+      english: Try searching the partner airlines, since they often have seats that yours doesn't.
+      korean: 제휴 항공사를 검색해 봐, 네 항공사에 없는 좌석이 있을 때가 많거든.
 
 - id: d-2913
   level: B2
