@@ -50,8 +50,8 @@
       korean: 딱 하나 있는데 헬리콥터 착륙하는 소리가 난대.
     - id: s-2100-08
       speaker: Sunhee
-      english: That may well be the only person who's ever plugged it in.
-      korean: 실제로 전원을 꽂아 본 건 아마 그 사람뿐일걸.
+      english: Then let's rule it out and look for one that's been independently tested.
+      korean: 그럼 그건 빼고 외부 기관에서 시험한 제품을 찾아보자.
 
 - id: d-2101
   level: B2
@@ -290,8 +290,8 @@
       korean: 아, 방금 생각났는데 창고에 한 대 남아 있을지도 모르겠네요.
     - id: s-2104-09
       speaker: Hector
-      english: Somehow I had a feeling there might be, so I brought my truck.
-      korean: 왠지 그럴 것 같아서 트럭을 가져왔습니다.
+      english: Then I'll wait here while you check, because that's the only one I'm buying.
+      korean: 그럼 확인하시는 동안 여기서 기다릴게요. 저는 그것만 살 거니까요.
 
 - id: d-2105
   level: B2
@@ -313,8 +313,8 @@
       korean: 다들 그러면 뭘 직접 메 볼 데가 하나도 안 남을걸.
     - id: s-2105-03
       speaker: Phoebe
-      english: Fine, you've guilt-tripped me into it, but you're paying for lunch.
-      korean: 알았어, 네가 하도 찔리게 해서 여기서 산다. 대신 점심은 네가 사.
+      english: Fine, you've guilt-tripped me into it, so I'll go back and buy it from him.
+      korean: 알았어, 네가 하도 찔리게 하니까 돌아가서 그 직원한테 살게.
       notes:
         - phrase: guilt-tripped me into it
           meaning: 죄책감을 줘서 하게 만들었다
@@ -466,8 +466,8 @@
           explanation: 계획 없이 산 물건을 가리켜요. 동사로는 buy on impulse라고 해요.
     - id: s-2108-09
       speaker: Manager
-      english: You'd think so, but I went home with a pineapple and a candle yesterday.
-      korean: 그럴 것 같죠? 어제도 파인애플이랑 향초를 사 들고 갔어요.
+      english: Far from it, and the only defense I've found is sticking to a list.
+      korean: 전혀요. 제가 찾은 유일한 방어책은 적어 온 목록대로만 사는 거예요.
 
 - id: d-2109
   level: B2
@@ -761,8 +761,8 @@
       korean: 이건 값이 3분의 1인데 뛰어다니는 아이도 놓치지 않고 찍어요.
     - id: s-2113-08
       speaker: Ingrid
-      english: Either you're very honest or very good, but I'll take it regardless.
-      korean: 아주 정직하시거나 아주 고수시거나 둘 중 하나겠지만 어쨌든 그걸로 할게요.
+      english: That's really all I'm after, so let me take a few test shots with it.
+      korean: 제가 원하는 건 그게 전부니까 그걸로 몇 장 시험 삼아 찍어 볼게요.
 
 - id: d-2114
   level: B2
@@ -847,8 +847,8 @@
       korean: 맨 아래 칸의 수수한 제품이 유일하게 외부 인증을 받은 거예요.
     - id: s-2115-03
       speaker: Tobias
-      english: And to think I nearly paid three extra dollars for a picture of a leaf.
-      korean: 나뭇잎 그림 값으로 하마터면 3달러를 더 낼 뻔했네요.
+      english: I'd have walked right past it, so I'll swap this one for that.
+      korean: 그냥 지나칠 뻔했네요. 이건 놓고 그걸로 바꿀게요.
 
 - id: d-2116
   level: B2
@@ -961,8 +961,8 @@
       korean: 맞아요. 입는 횟수로 따지면 반짝이 달린 어떤 옷보다도 싸게 먹혀요.
     - id: s-2117-08
       speaker: Adaeze
-      english: All right, but let me keep one ridiculous thing, just in case my life improves.
-      korean: 알겠어요. 그래도 인생이 필지도 모르니까 말도 안 되는 옷 하나만 남겨 주세요.
+      english: All right, put these back, and let's start over in the coat section.
+      korean: 알겠어요, 이것들은 도로 갖다 놓고 외투 코너에서 다시 시작하죠.
 
 - id: d-2118
   level: B2
@@ -1146,8 +1146,8 @@
           explanation: 사 놓고 오래 안 쓰는 물건을 주어로 해서 말해요.
     - id: s-2120-08
       speaker: Farah
-      english: Then we'll list both and see which one we neglect first.
-      korean: 그럼 둘 다 올려놓고 우리가 뭘 먼저 방치하나 보자.
+      english: Then let's skip the china and make sure there's plenty under fifty dollars.
+      korean: 그럼 그릇 세트는 빼고 50달러 안 되는 걸 넉넉히 넣어 두자.
 
 - id: d-2121
   level: B2
@@ -1306,12 +1306,8 @@
       korean: 불편을 드린 점에 대해 25달러 쿠폰은 드릴 수 있습니다.
     - id: s-2124-08
       speaker: Quentin
-      english: I don't suppose that would be twenty-five dollars per laptop?
-      korean: 혹시 노트북 한 대당 25달러는 아니겠죠?
-    - id: s-2124-09
-      speaker: Agent
-      english: No, sir, but I do admire your persistence.
-      korean: 아닙니다, 고객님. 그래도 그 끈기는 존경스럽네요.
+      english: I'll accept that, provided the original charge is refunded by the end of the week.
+      korean: 원래 결제한 금액이 이번 주 안에 환불된다면 그걸 받을게요.
 
 - id: d-2125
   level: B2
