@@ -42,16 +42,16 @@
       korean: 너희 엄마셔?
     - id: s-4600-06
       speaker: Minho
-      english: No, that's his first girlfriend.
-      korean: 아니, 아빠 첫 여자 친구야.
+      english: Yes, that's their first date.
+      korean: 응, 두 분 첫 데이트 때야.
     - id: s-4600-07
       speaker: Tess
-      english: Does your mom like this picture?
-      korean: 엄마가 이 사진 좋아하셔?
+      english: They look so happy. Do you have more?
+      korean: 정말 행복해 보이신다. 사진 더 있어?
     - id: s-4600-08
       speaker: Minho
-      english: No. We keep it in a box.
-      korean: 아니. 그래서 상자에 넣어 둬.
+      english: Lots. Let me get the box.
+      korean: 많아. 상자 가져올게.
 
 - id: d-4601
   level: A1
@@ -126,6 +126,10 @@
       speaker: Diego
       english: I'm your uncle, and I love you.
       korean: 내가 네 삼촌이야. 사랑해.
+    - id: s-4602-09
+      speaker: Rosa
+      english: Stay there. Let me take a picture.
+      korean: 그대로 있어. 사진 찍어 줄게.
 
 - id: d-4603
   level: A1
@@ -210,8 +214,8 @@
       korean: 네, 진짜 조금만요.
     - id: s-4604-08
       speaker: Grandma
-      english: Good boy. Now, where's the fruit?
-      korean: 아이고, 착하다. 가만, 과일이 어디 있더라?
+      english: Good boy. You can take the rest home.
+      korean: 아이고, 착하다. 남은 건 집에 가져가렴.
 
 - id: d-4605
   level: A1
@@ -230,7 +234,7 @@
     - id: s-4605-01
       speaker: Lily
       english: We only have twenty minutes!
-      korean: 이십 분밖에 안 남았어!
+      korean: 20분밖에 안 남았어!
     - id: s-4605-02
       speaker: Dad
       english: Don't worry. Dinner is almost ready.
@@ -386,7 +390,7 @@
     - id: s-4605-31
       speaker: Lily
       english: And she can wait outside for five minutes.
-      korean: 그리고 밖에서 오 분 기다려 줄 수 있대요.
+      korean: 그리고 밖에서 5분 기다려 줄 수 있대요.
     - id: s-4605-32
       speaker: Dad
       english: That's your mom. Light the candles, Ben.
@@ -806,7 +810,7 @@
     - id: s-4613-04
       speaker: Grace
       english: Tom, it's May tenth.
-      korean: 톰, 오늘 오월 십 일이야.
+      korean: 톰, 오늘 5월 10일이야.
     - id: s-4613-05
       speaker: Tom
       english: I know. Look under your plate.
@@ -825,8 +829,8 @@
           explanation: 해마다 돌아오는 날에는 Congratulations 대신 Happy를 붙여요.
     - id: s-4613-08
       speaker: Grace
-      english: Thank you. But it really is trash day.
-      korean: 고마워. 근데 쓰레기 버리는 날도 맞아.
+      english: Thank you. I have something for you, too.
+      korean: 고마워. 나도 줄 게 있어.
 
 - id: d-4614
   level: A1
@@ -1069,8 +1073,8 @@
       korean: 장미요? 어머! 저 머리 괜찮아요?
     - id: s-4617-08
       speaker: Dad
-      english: It's fine. Have fun with your friend.
-      korean: 괜찮아. 친구랑 재밌게 놀다 와.
+      english: It's fine. Go open the door.
+      korean: 괜찮아. 가서 문 열어 줘.
 
 - id: d-4618
   level: A1
@@ -1359,8 +1363,8 @@
       korean: 아이스크림도 조금만?
     - id: s-4623-08
       speaker: Uncle Ray
-      english: Okay, a little. I want some too.
-      korean: 그래, 조금만. 삼촌도 먹고 싶거든.
+      english: Okay, a little. Now wash your hands.
+      korean: 그래, 조금만. 이제 손 씻어.
 
 - id: d-4624
   level: A1
@@ -1527,8 +1531,8 @@
       korean: 샌드위치 반쪽도 있고.
     - id: s-4627-08
       speaker: Dana
-      english: Is it cheese? Give it here.
-      korean: 치즈 든 거야? 이리 줘.
+      english: Thanks, Luis. I'm glad you're here.
+      korean: 고마워, 루이스. 네가 있어서 다행이야.
 
 - id: d-4628
   level: A1
@@ -1571,7 +1575,7 @@
     - id: s-4628-06
       speaker: Sofia
       english: Yes, in October!
-      korean: 응, 시월에!
+      korean: 응, 10월에!
     - id: s-4628-07
       speaker: Marco
       english: My little sister! I'm so happy for you.
@@ -1719,8 +1723,8 @@
       korean: 다 드셔야 해요, 알았죠?
     - id: s-4631-08
       speaker: Mom
-      english: Of course. And Daddy can have half.
-      korean: 그럼. 아빠한테도 반 나눠 주자.
+      english: Okay. Come and sit here with me.
+      korean: 그래. 이리 와서 엄마랑 같이 앉자.
 
 - id: d-4632
   level: A1
@@ -1775,4 +1779,4 @@
     - id: s-4632-08
       speaker: Walt
       english: Give me ten minutes.
-      korean: 십 분만 기다려.
+      korean: 10분만 기다려.
