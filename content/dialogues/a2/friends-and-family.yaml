@@ -173,7 +173,7 @@
     - id: s-4702-15
       speaker: Daniel
       english: Can I have five more minutes?
-      korean: 오 분만 더 있다가 들어가면 안 돼?
+      korean: 5분만 더 있다가 들어가면 안 돼?
     - id: s-4702-16
       speaker: Erin
       english: I don't think so. Look at the window.
@@ -235,8 +235,8 @@
       korean: 안 그래도 전화하려던 참이었어.
     - id: s-4703-08
       speaker: Nadia
-      english: This is why we're best friends.
-      korean: 이래서 우리가 단짝인 거야.
+      english: Then let's rest tonight and have lunch on Sunday.
+      korean: 그럼 오늘 밤엔 쉬고 일요일에 점심 먹자.
 
 - id: d-4704
   level: A2
@@ -306,7 +306,7 @@
     - id: s-4705-01
       speaker: Molly
       english: Are you kidding? I was gone for one minute!
-      korean: 정말이야? 나 딱 일 분 자리 비웠는데!
+      korean: 정말이야? 나 딱 1분 자리 비웠는데!
       notes:
         - phrase: was gone
           meaning: 자리에 없었다
@@ -341,8 +341,8 @@
           explanation: 여기서 a는 '~마다'예요. twice a week도 같은 구조예요.
     - id: s-4705-07
       speaker: Tariq
-      english: I know, but Coco has a tail.
-      korean: 알지, 근데 코코는 꼬리가 있잖아.
+      english: I know. Come sit here, and maybe she'll say it again.
+      korean: 알지. 여기 와서 앉아 봐. 또 말할지도 몰라.
 
 - id: d-4706
   level: A2
@@ -380,7 +380,7 @@
     - id: s-4707-00
       speaker: Sora
       english: The baby is due in three weeks.
-      korean: 예정일이 삼 주 남았어.
+      korean: 예정일이 3주 남았어.
       notes:
         - phrase: is due
           meaning: 태어날 예정이다
@@ -416,7 +416,7 @@
     - id: s-4707-06
       speaker: Nate
       english: No, I knew an Amy in first grade.
-      korean: 안 돼, 일 학년 때 에이미라는 애가 있었거든.
+      korean: 안 돼, 1학년 때 에이미라는 애가 있었거든.
       notes:
         - phrase: an Amy
           meaning: 에이미라는 사람
@@ -428,7 +428,7 @@
     - id: s-4707-08
       speaker: Sora
       english: That was thirty years ago!
-      korean: 그게 삼십 년 전이야!
+      korean: 그게 30년 전이야!
     - id: s-4707-09
       speaker: Nate
       english: And I'm still angry about it.
@@ -526,8 +526,8 @@
           explanation: 찾던 답이 나왔을 때 외쳐요. 상황에 따라 '그게 다야'도 돼요.
     - id: s-4708-08
       speaker: Jonah
-      english: Three days. He likes his quiet, too.
-      korean: 사흘만. 아빠는 조용한 것도 좋아하셔.
+      english: Okay, I'll ask for some days off.
+      korean: 좋아, 며칠 휴가 신청할게.
 
 - id: d-4709
   level: A2
@@ -867,8 +867,8 @@
       korean: 이 동네 온 지 얼마 안 돼서 아는 사람이 없거든.
     - id: s-4715-02
       speaker: Heidi
-      english: Sure, but he'll need to bring a chair.
-      korean: 그럼, 근데 의자는 들고 와야 할 거야.
+      english: Of course. Tell him dinner starts at seven.
+      korean: 물론이지. 저녁은 일곱 시에 시작한다고 전해 줘.
 
 - id: d-4716
   level: A2
@@ -966,7 +966,7 @@
     - id: s-4717-06
       speaker: Paige
       english: Yes! You're going to be a grandpa in June.
-      korean: 네! 유월이면 할아버지 되세요.
+      korean: 네! 6월이면 할아버지 되세요.
     - id: s-4717-07
       speaker: Dad
       english: I think I need to sit down.
@@ -1067,8 +1067,8 @@
           explanation: soon의 비교급으로, 늦어서 아쉬운 일에 자주 붙여요.
     - id: s-4719-03
       speaker: Lena
-      english: I tried, but you never stopped talking.
-      korean: 하려고 했는데 네가 말을 안 멈췄잖아.
+      english: I just saw it now. Here, use my mirror.
+      korean: 나도 방금 봤어. 자, 내 거울 써.
 
 - id: d-4720
   level: A2
@@ -1095,7 +1095,7 @@
     - id: s-4720-02
       speaker: Seho
       english: April twelfth, at one in the afternoon.
-      korean: 사월 십이 일 오후 한 시야.
+      korean: 4월 12일 오후 한 시야.
     - id: s-4720-03
       speaker: Bridget
       english: Is it going to be a big wedding?
@@ -1248,7 +1248,7 @@
     - id: s-4723-05
       speaker: Aunt Dot
       english: That's right, with five dollars inside.
-      korean: 그렇지, 오 달러씩 넣어서.
+      korean: 그렇지, 5달러씩 넣어서.
     - id: s-4723-06
       speaker: Aunt Dot
       english: And you never wrote back.
@@ -1408,8 +1408,8 @@
           explanation: 장소뿐 아니라 남의 일에 끼어들지 말라고 할 때도 써요.
     - id: s-4726-08
       speaker: Minji
-      english: Too late. My winter clothes are already in there.
-      korean: 늦었어. 내 겨울옷 벌써 거기 넣어 놨어.
+      english: Okay. Just come home safe, Taeho.
+      korean: 알았어. 태호야, 무사히만 돌아와.
 
 - id: d-4727
   level: A2
@@ -1451,7 +1451,7 @@
     - id: s-4728-01
       speaker: Kim
       english: I can't believe we hid this twenty years ago.
-      korean: 우리가 이걸 이십 년 전에 숨겼다니 믿기지가 않아.
+      korean: 우리가 이걸 20년 전에 숨겼다니 믿기지가 않아.
       notes:
         - phrase: I can't believe
           meaning: ~라니 믿기지 않아
@@ -1492,6 +1492,10 @@
       speaker: Doug
       english: I was twelve, and you had a great bike.
       korean: 난 열두 살이었고 넌 멋진 자전거가 있었잖아.
+    - id: s-4728-09
+      speaker: Rafael
+      english: Let's add a new photo and put the box back.
+      korean: 새 사진 하나 넣고 상자 다시 묻어 두자.
 
 - id: d-4729
   level: A2
