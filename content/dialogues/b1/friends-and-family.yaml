@@ -51,7 +51,7 @@
     - id: s-4800-07
       speaker: Dev
       english: We're going back in August if you can get time off.
-      korean: 팔월에 또 갈 건데, 휴가 낼 수 있으면 같이 가자.
+      korean: 8월에 또 갈 건데, 휴가 낼 수 있으면 같이 가자.
     - id: s-4800-08
       speaker: Harper
       english: Send me the dates, and I'll talk to my boss tomorrow.
@@ -90,7 +90,7 @@
     - id: s-4801-05
       speaker: Adrian
       english: But she's come to our house three years in a row.
-      korean: 그런데 로라는 삼 년 연속 우리 집에 왔잖아요.
+      korean: 그런데 로라는 3년 연속 우리 집에 왔잖아요.
       notes:
         - phrase: in a row
           meaning: 연속으로
@@ -213,7 +213,7 @@
     - id: s-4802-07
       speaker: Isaac
       english: Three minutes at most, and it would mean a lot to me.
-      korean: 길어야 삼 분이야. 해 주면 나한텐 정말 뜻깊을 거야.
+      korean: 길어야 3분이야. 해 주면 나한텐 정말 뜻깊을 거야.
     - id: s-4802-08
       speaker: Noor
       english: In that case, I'd be honored to do it.
@@ -413,7 +413,7 @@
     - id: s-4806-01
       speaker: Jaemin
       english: We've only been here ten minutes, so that's a new record.
-      korean: 온 지 십 분밖에 안 됐는데 신기록이네요.
+      korean: 온 지 10분밖에 안 됐는데 신기록이네요.
     - id: s-4806-02
       speaker: Aunt Sue
       english: I only ask because I don't want you to be lonely.
@@ -487,7 +487,7 @@
     - id: s-4808-02
       speaker: Gwen
       english: It's been eleven years, and I almost didn't call.
-      korean: 십일 년 만이야. 전화 안 할 뻔했어.
+      korean: 11년 만이야. 전화 안 할 뻔했어.
     - id: s-4808-03
       speaker: Sungho
       english: What made you think of me after all this time?
@@ -559,7 +559,7 @@
     - id: s-4808-15
       speaker: Gwen
       english: I'm flying into your city on the ninth, if you're around.
-      korean: 구 일에 너희 도시로 비행 가는데, 시간 되면 보자.
+      korean: 9일에 너희 도시로 비행 가는데, 시간 되면 보자.
     - id: s-4808-16
       speaker: Sungho
       english: Come for dinner, and don't you dare forget my jacket.
@@ -645,7 +645,7 @@
     - id: s-4810-03
       speaker: Eunji
       english: Well, he had us all to himself for four years.
-      korean: 하긴, 사 년 동안 우리를 독차지했잖아.
+      korean: 하긴, 4년 동안 우리를 독차지했잖아.
       notes:
         - phrase: all to himself
           meaning: 혼자 독차지하여
@@ -759,7 +759,7 @@
     - id: s-4812-03
       speaker: Chaewon
       english: Yes, but we said one year, and it's been almost two.
-      korean: 그래, 근데 일 년이라고 했는데 벌써 이 년이 다 돼 가.
+      korean: 그래, 근데 1년이라고 했는데 벌써 2년이 다 돼 가.
     - id: s-4812-04
       speaker: Wes
       english: Are you saying you want to end things?
@@ -775,7 +775,7 @@
     - id: s-4812-06
       speaker: Wes
       english: My contract ends in March, and I won't sign another one.
-      korean: 계약이 삼월에 끝나. 연장은 안 할게.
+      korean: 계약이 3월에 끝나. 연장은 안 할게.
     - id: s-4812-07
       speaker: Chaewon
       english: Even if they offer you a lot more money?
@@ -1053,7 +1053,7 @@
     - id: s-4818-11
       speaker: Joel
       english: Yes, and I've felt guilty about it for fifteen years.
-      korean: 응, 그래서 십오 년 동안 너한테 미안했다고.
+      korean: 응, 그래서 15년 동안 너한테 미안했다고.
     - id: s-4818-12
       speaker: Mom
       english: Well, I meant it both times I said it.
@@ -1116,7 +1116,7 @@
     - id: s-4819-05
       speaker: Robin
       english: You've known for twelve years and never said anything?
-      korean: 십이 년 동안 아시면서 아무 말씀도 안 하신 거예요?
+      korean: 12년 동안 아시면서 아무 말씀도 안 하신 거예요?
     - id: s-4819-06
       speaker: Dad
       english: You looked so scared that I figured you'd learned your lesson.
@@ -1163,7 +1163,7 @@
     - id: s-4820-04
       speaker: Ivan
       english: He worked for forty years, and now nobody needs him.
-      korean: 사십 년을 일하셨는데 이제 찾는 사람이 없잖아.
+      korean: 40년을 일하셨는데 이제 찾는 사람이 없잖아.
     - id: s-4820-05
       speaker: Mei
       english: When you put it that way, I feel awful.
@@ -1215,6 +1215,10 @@
       speaker: Emilio
       english: It is, and pointing that out only made things worse.
       korean: 맞아. 그걸 짚어 줬더니 더 난리가 났어.
+    - id: s-4821-04
+      speaker: Sharon
+      english: He's probably just tired, so I'll put him down for a nap.
+      korean: 그냥 피곤해서 그럴 거야. 내가 낮잠 재울게.
 
 - id: d-4822
   level: B1
@@ -1295,8 +1299,8 @@
       korean: 지난번에 창문 내리고 제 친구들한테 노래 부르셨잖아요.
     - id: s-4823-03
       speaker: Dad
-      english: Fine, but they're going to wonder where I am.
-      korean: 알았다. 근데 걔들이 아빠 어디 갔냐고 궁금해할 텐데.
+      english: Fair enough. I'll pick you up at this corner at nine.
+      korean: 그럴 만하네. 아홉 시에 이 모퉁이로 데리러 올게.
 
 - id: d-4824
   level: B1
@@ -1526,7 +1530,7 @@
     - id: s-4829-04
       speaker: Faith
       english: I'm getting coffee, and you have five minutes to work it out.
-      korean: 나 커피 사 올 테니까 오 분 안에 둘이 풀어.
+      korean: 나 커피 사 올 테니까 5분 안에 둘이 풀어.
     - id: s-4829-05
       speaker: Nico
       english: You made fun of my accent in front of my girlfriend.
