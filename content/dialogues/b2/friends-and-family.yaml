@@ -19,7 +19,7 @@
     - id: s-4900-02
       speaker: Joanne
       english: Anyone can hold it together for a ten-minute call, but I see her every day.
-      korean: 십 분 통화하는 동안이야 누구든 멀쩡해 보이지. 난 엄마를 매일 보잖아.
+      korean: 10분 통화하는 동안이야 누구든 멀쩡해 보이지. 난 엄마를 매일 보잖아.
       notes:
         - phrase: hold it together
           meaning: 흐트러지지 않고 버티다
@@ -39,7 +39,7 @@
     - id: s-4900-05
       speaker: Joanne
       english: That's an easy promise to keep when you live two thousand miles away.
-      korean: 이천 마일 떨어져 살면 그 약속 지키기 참 쉽지.
+      korean: 2000마일 떨어져 살면 그 약속 지키기 참 쉽지.
     - id: s-4900-06
       speaker: Phil
       english: That's a low blow, considering I've been covering all of her bills.
@@ -83,7 +83,7 @@
     - id: s-4900-13
       speaker: Phil
       english: I can pay for that, and I'll fly out for all of August.
-      korean: 그 비용은 내가 낼게. 팔월엔 한 달 내내 와 있고.
+      korean: 그 비용은 내가 낼게. 8월엔 한 달 내내 와 있고.
     - id: s-4900-14
       speaker: Joanne
       english: That would buy us some time, though it won't be enough forever.
@@ -138,7 +138,7 @@
     - id: s-4901-04
       speaker: Hyejin
       english: If it comes from me, I'll be the villain for the next twenty years.
-      korean: 내 입에서 그 말이 나오면 난 앞으로 이십 년은 못된 며느리야.
+      korean: 내 입에서 그 말이 나오면 난 앞으로 20년은 못된 며느리야.
     - id: s-4901-05
       speaker: Scott
       english: I just hate the thought of making her feel unwelcome now that she's alone.
@@ -244,7 +244,7 @@
     - id: s-4903-03
       speaker: Dad
       english: I've been driving for sixty years, and I'm the one who taught you.
-      korean: 내가 운전한 지 육십 년이다. 너한테 운전을 가르친 것도 나고.
+      korean: 내가 운전한 지 60년이다. 너한테 운전을 가르친 것도 나고.
     - id: s-4903-04
       speaker: Teresa
       english: You also taught me never to get behind the wheel if I wasn't sure.
@@ -663,8 +663,8 @@
       korean: 만나는 분들께 보여 드리게 매달 사진을 뽑아 보내 드리면 어때요?
     - id: s-4911-08
       speaker: Mom
-      english: Make them big ones, because none of my friends can see anymore.
-      korean: 큼직하게 뽑아라. 내 친구들은 이제 다들 눈이 침침하니까.
+      english: I'd like that, and I'll delete the post as soon as we hang up.
+      korean: 그러면 좋겠구나. 게시물은 전화 끊는 대로 지우마.
 
 - id: d-4912
   level: B2
@@ -750,7 +750,7 @@
     - id: s-4913-07
       speaker: Lou
       english: Imagine going fifty years without knowing what your own father looked like.
-      korean: 오십 년을 자기 아버지 얼굴도 모르고 살았다니.
+      korean: 50년을 자기 아버지 얼굴도 모르고 살았다니.
     - id: s-4913-08
       speaker: Lou
       english: Send him the one on the fishing boat, where Dad's laughing.
@@ -769,7 +769,7 @@
     - id: s-4914-01
       speaker: Gordon
       english: He's six feet off the ground, and I'd never forgive myself if he fell.
-      korean: 땅에서 육 피트나 올라가 있잖아. 떨어지면 난 평생 자책할 거야.
+      korean: 땅에서 6피트나 올라가 있잖아. 떨어지면 난 평생 자책할 거야.
     - id: s-4914-02
       speaker: Alicia
       english: Every time you shout be careful, he looks down and loses his nerve.
@@ -879,7 +879,7 @@
     - id: s-4916-05
       speaker: Dad
       english: I got up at three for thirty years so I'd have something to leave you.
-      korean: 너한테 뭐라도 남겨 주려고 삼십 년을 새벽 세 시에 일어났다.
+      korean: 너한테 뭐라도 남겨 주려고 30년을 새벽 세 시에 일어났다.
     - id: s-4916-06
       speaker: Yuri
       english: I know, and that's exactly why it's been so hard to bring up.
@@ -915,7 +915,7 @@
     - id: s-4916-12
       speaker: Dad
       english: Your grandfather didn't speak to me for a year when I left his farm.
-      korean: 내가 농장을 떠났을 때 네 할아버지는 일 년 동안 나랑 말을 안 하셨다.
+      korean: 내가 농장을 떠났을 때 네 할아버지는 1년 동안 나랑 말을 안 하셨다.
     - id: s-4916-13
       speaker: Dad
       english: I swore I'd never do that to a child of mine, and yet here I am.
@@ -970,7 +970,7 @@
     - id: s-4917-04
       speaker: Grandma
       english: In ten years of this, has either of you ever changed the other's mind?
-      korean: 십 년을 이러면서 한 번이라도 상대 생각을 바꾼 적이 있니?
+      korean: 10년을 이러면서 한 번이라도 상대 생각을 바꾼 적이 있니?
     - id: s-4917-05
       speaker: Devin
       english: Not so far, although I felt I came close last Thanksgiving.
@@ -1075,8 +1075,8 @@
       korean: 사고 날 게 뻔히 보여도 내가 귀띔 안 해 준다는 뜻인 거 알지?
     - id: s-4919-08
       speaker: Jorge
-      english: Understood, although I'd appreciate one last look at your calendar.
-      korean: 알았어. 그래도 마지막으로 자기 달력 한 번만 보여 주면 고맙겠어.
+      english: Understood. I'll put every date in my own calendar before I go to bed.
+      korean: 알았어. 자기 전에 내 달력에 날짜를 전부 적어 둘게.
 
 - id: d-4920
   level: B2
@@ -1111,7 +1111,7 @@
     - id: s-4920-04
       speaker: Connor
       english: Remember when he drove ninety miles the wrong way rather than admit he was lost?
-      korean: 길 잃은 걸 인정하기 싫어서 엉뚱한 데로 구십 마일 가신 거 기억나?
+      korean: 길 잃은 걸 인정하기 싫어서 엉뚱한 데로 90마일 가신 거 기억나?
     - id: s-4920-05
       speaker: Maeve
       english: And then he insisted he'd been meaning to show us Delaware all along.
@@ -1170,7 +1170,7 @@
     - id: s-4921-03
       speaker: Lorena
       english: You laughed at her story about parking for a full minute.
-      korean: 너 걔가 주차한 얘기에 꼬박 일 분을 웃었어.
+      korean: 너 걔가 주차한 얘기에 꼬박 1분을 웃었어.
 
 - id: d-4922
   level: B2
@@ -1197,11 +1197,11 @@
     - id: s-4922-03
       speaker: Whitney
       english: You didn't lose any sleep during the ten years I lived in Chicago.
-      korean: 제가 시카고에 살던 십 년 동안은 잘만 주무셨잖아요.
+      korean: 제가 시카고에 살던 10년 동안은 잘만 주무셨잖아요.
     - id: s-4922-04
       speaker: Dad
       english: That's because we couldn't hear you not coming home from eight hundred miles away.
-      korean: 팔백 마일 밖에서는 네가 안 들어오는 게 안 들렸으니까.
+      korean: 800마일 밖에서는 네가 안 들어오는 게 안 들렸으니까.
     - id: s-4922-05
       speaker: Whitney
       english: I'm grateful you took me in, but I already feel like I'm back to square one.
@@ -1236,7 +1236,7 @@
     - id: s-4923-00
       speaker: Seojun
       english: In thirty-five years, my father has never once told me he loves me.
-      korean: 삼십오 년 동안 아버지는 나한테 사랑한다는 말을 한 번도 안 하셨어.
+      korean: 35년 동안 아버지는 나한테 사랑한다는 말을 한 번도 안 하셨어.
       notes:
         - phrase: never once
           meaning: 단 한 번도
@@ -1275,7 +1275,7 @@
     - id: s-4924-02
       speaker: Janelle
       english: I changed careers in March, and you still haven't asked me about it.
-      korean: 나 삼월에 직업 바꿨는데 너 아직 한 번도 안 물어봤어.
+      korean: 나 3월에 직업 바꿨는데 너 아직 한 번도 안 물어봤어.
     - id: s-4924-03
       speaker: Pete
       english: That's inexcusable, and I've been so wrapped up in my own life that I missed it.
@@ -1330,11 +1330,11 @@
     - id: s-4925-01
       speaker: Russell
       english: Isn't this all a little sudden, with Dad gone only three years?
-      korean: 아버지 가신 지 삼 년밖에 안 됐는데 좀 갑작스럽지 않아요?
+      korean: 아버지 가신 지 3년밖에 안 됐는데 좀 갑작스럽지 않아요?
     - id: s-4925-02
       speaker: Mom
       english: Three years is a lot of dinners to eat standing over the sink.
-      korean: 삼 년이면 싱크대 앞에 서서 혼자 때운 저녁이 꽤 많단다.
+      korean: 3년이면 싱크대 앞에 서서 혼자 때운 저녁이 꽤 많단다.
     - id: s-4925-03
       speaker: Russell
       english: How do you know he isn't just trying to take advantage of you?
@@ -1377,7 +1377,7 @@
     - id: s-4926-00
       speaker: Nell
       english: Grandpa, why haven't you and your brother spoken in over twenty years?
-      korean: 할아버지, 작은할아버지랑은 왜 이십 년 넘게 말을 안 하세요?
+      korean: 할아버지, 작은할아버지랑은 왜 20년 넘게 말을 안 하세요?
     - id: s-4926-01
       speaker: Grandpa
       english: I'm ashamed to say I can no longer remember what set it off.
@@ -1432,7 +1432,7 @@
     - id: s-4927-03
       speaker: Ravi
       english: You've been saying that since January, and you've stopped answering the door.
-      korean: 일월부터 그 소리잖아. 이젠 찾아가도 문도 안 열어 주고.
+      korean: 1월부터 그 소리잖아. 이젠 찾아가도 문도 안 열어 주고.
     - id: s-4927-04
       speaker: Miles
       english: What do you want me to say, that I can barely get out of bed?
@@ -1546,7 +1546,7 @@
     - id: s-4929-08
       speaker: Gil
       english: I'm about thirty years late saying this, but I owe you that winter.
-      korean: 삼십 년쯤 늦은 말이지만, 그 겨울은 누나 덕분이었어.
+      korean: 30년쯤 늦은 말이지만, 그 겨울은 누나 덕분이었어.
 
 - id: d-4930
   level: B2
@@ -1561,7 +1561,7 @@
     - id: s-4930-01
       speaker: Corinne
       english: Cousin Rob tried that two years ago, and he still hasn't lived it down.
-      korean: 사촌 롭이 이 년 전에 그랬다가 아직도 그 소리를 듣고 있어.
+      korean: 사촌 롭이 2년 전에 그랬다가 아직도 그 소리를 듣고 있어.
       notes:
         - phrase: lived it down
           meaning: (망신을) 잊히게 했다
@@ -1623,8 +1623,8 @@
           explanation: 놀라지 않도록 앞서 알려 주는 것으로, give와 함께 써요.
     - id: s-4931-08
       speaker: Olga
-      english: I'll call Kate tonight, and you can have the pleasure of calling Jim.
-      korean: 케이트한텐 내가 오늘 밤에 전화할게. 짐한테 거는 영광은 자기가 누려.
+      english: That seems fair. I'll call Kate tonight if you'll get in touch with Jim.
+      korean: 그게 공평하겠다. 자기가 짐한테 연락하면 케이트한텐 내가 오늘 밤에 전화할게.
 
 - id: d-4932
   level: B2
