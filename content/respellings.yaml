@@ -1,0 +1,85 @@
+# Words and phrases that a voice mispronounces, each with a spelling that all voices read
+# correctly. The table applies to synthesis only; learners see the original text.
+#
+# An entry matches whole words, as written or with a capital first letter, and the longest match
+# wins. Editing an entry resynthesizes only the clips that contain it. Print a spelling's phonemes:
+#   flite -voice rms -ps -o none -t "Jay-min"
+
+# Korean names and words
+bibimbap: bee-bim-bop
+Busan: Boo-sonn
+Hana: Hahna
+Hyejin: Hay-jin
+Jaemin: Jay-min
+Jun: June
+Junho: June-ho
+Sungho: Sung-ho
+Taeyang: Tay-yahng
+
+# Other names
+Aisha: Eye-ee-sha
+Kira: Keera
+Lima: Leema
+
+# Contractions
+aren't: arnt
+hasn't: hazzent
+haven't: havvant
+isn't: izzent
+they're: there
+we're: weir
+
+# Abbreviations
+AI: ay eye
+EOD: ee oh dee
+ID: eye dee
+Ms.: Miz
+Wi-Fi: why-fye
+
+# Loanwords, compounds and other words outside the voices' dictionaries
+café: cafe
+cafés: cafes
+celiac: seeliac
+chemo: keemo
+cilantro: sill-on-tro
+colonoscopy: colon-oscopy
+dollhouse: doll house
+email: ee-mail
+emailed: ee-mailed
+emails: ee-mails
+greenwashing: green washing
+hmm: hum
+latte: lah-tay
+meatloaf: meat loaf
+prediabetic: pre diabetic
+resized: ree-sized
+résumé: rez-oo-may
+selfies: selfees
+sugarcoat: sugar coat
+toothache: tooth ache
+wobbles: wahbles
+
+# Homographs, in phrases that allow one reading only. For any other, set `spoken` on the sentence.
+can read: can reed
+can't close: can't cloze
+can't read: can't reed
+can't use: can't yooz
+close your: cloze your
+excuse me: excuze me
+I close: I cloze
+I use: I yooz
+I'll close: I'll cloze
+I'll read: I'll reed
+live: liv
+lives alone: livs alone
+lives by: livs by
+lives in: livs in
+lives there: livs there
+lives upstairs: livs upstairs
+please read: please reed
+reading: rieding
+so close: so kloce
+too close: too kloce
+very close: very kloce
+we close: we cloze
+won't close: won't cloze
