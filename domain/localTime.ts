@@ -1,0 +1,30 @@
+import memoize from 'lodash/memoize';
+import moment, { type Moment } from 'moment';
+
+export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+
+const getFormatter = memoize(
+  (timeZone: string | undefined) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    }),
+);
+
+/**
+ * Returns the wall-clock time of `instant` in `timeZone`. `Date`'s local fields are not used:
+ * Hermes caches the UTC offset, and React Native never resets it after a time-zone change.
+ */
+export function getLocalTime(instant: Date, timeZone: string | undefined): Moment {
+  return moment.utc(getFormatter(timeZone).format(instant), 'M/D/YYYY h:mm A', 'en');
+}
+
+export function getDayPeriod(hour: number): DayPeriod {
+  if (hour >= 5 && hour < 12) return 'morning';
+  if (hour >= 12 && hour < 18) return 'afternoon';
+  return 'evening';
+}
