@@ -1,0 +1,39 @@
+import { getCalendars } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState, Linking } from 'react-native';
+
+type Unsubscribe = () => void;
+
+/** The phone's own state and settings. None of these calls sends a request. */
+export interface DeviceService {
+  openAppSettings: () => Promise<void>;
+  getTimeZone: () => string | undefined;
+  checkIsOnline: () => Promise<boolean>;
+  subscribeToConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
+}
+
+/** An undefined `isConnected` means unknown, which must not disable playback. */
+function isOnline(state: NetworkState): boolean {
+  return state.isConnected !== false;
+}
+
+export const deviceService: DeviceService = {
+  openAppSettings: () => Linking.openSettings(),
+
+  getTimeZone: () => getCalendars()[0].timeZone ?? undefined,
+
+  checkIsOnline: () => getNetworkStateAsync().then(isOnline, () => true),
+
+  subscribeToConnectivity(listener) {
+    const subscription = addNetworkStateListener((state) => listener(isOnline(state)));
+    return () => subscription.remove();
+  },
+
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
+};
