@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+import uniq from 'lodash/uniq';
+
+import { getRepetitionNumber, type PlaybackRules, type StepKind } from '@/domain/playbackSteps';
+import { selectIsAudioAvailable } from '@/store/downloads/selectors';
+import { selectIsRecorderBusy } from '@/store/recording/selectors';
+import type { RootState } from '@/store/types';
+import type { Sentence } from '@/types/catalogue';
+
+export const selectCurrentSentence = ({ playback }: RootState): Sentence | undefined =>
+  playback.sentences[playback.currentIndex];
+
+export const selectIsPlaying = (state: RootState): boolean => state.playback.status === 'playing';
+
+export const selectPlayingStepKind = (state: RootState): StepKind | undefined =>
+  selectIsPlaying(state) ? state.playback.step?.kind : undefined;
+
+/** Only the dialogue's own clips follow the speed; silences and recordings play at rate 1. */
+export const selectStepRate = ({ playback }: RootState): number =>
+  playback.step?.kind === 'sentence' ? playback.speed : 1;
+
+export const selectClipDurationMs = (state: RootState, sentence: Sentence): number =>
+  state.playback.clipDurationsMs[sentence.id] || sentence.durationMs;
+
+export const selectSpeakers = createSelector(
+  [(state: RootState) => state.playback.sentences],
+  (sentences) => uniq(sentences.map((sentence) => sentence.speaker)),
+);
+
+export const selectIsBlockedOffline = (state: RootState): boolean =>
+  !state.device.isOnline &&
+  !state.playback.sentences.every((sentence) => selectIsAudioAvailable(state, sentence));
+
+export const selectCanPlay = (state: RootState): boolean =>
+  !selectIsBlockedOffline(state) && !selectIsRecorderBusy(state);
+
+export const selectPlaybackRules = ({ playback, settings }: RootState): PlaybackRules => ({
+  sentences: playback.sentences,
+  scope: playback.scope,
+  mode: playback.mode,
+  repeatMode: playback.repeatMode,
+  learnerSpeaker: playback.learnerSpeaker,
+  repetitionCount: playback.owner === 'starred' ? 1 : settings.shadowRepetitionCount,
+});
+
+/** The one-based repetition in progress, or null when no Shadow step is running. */
+export function selectShadowRepetition({ playback, settings }: RootState): number | null {
+  const { mode, scope, step } = playback;
+  if (mode !== 'shadow' || !step || (scope !== 'dialogue' && scope !== 'sentence')) return null;
+  return Math.min(getRepetitionNumber(step), settings.shadowRepetitionCount);
+}

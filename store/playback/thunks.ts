@@ -1,0 +1,55 @@
+import { getFirstStep, getNextStep, type PlaybackScope } from '@/domain/playbackSteps';
+import type { AppThunk } from '@/store/types';
+
+import { selectCanPlay, selectPlaybackRules } from './selectors';
+import { playbackFinished, playbackPaused, playbackResumed, stepStarted } from './slice';
+
+/** Does nothing when `sentenceIndex` is out of range, or while offline or recording. */
+export function startPlayback(sentenceIndex: number, scope: PlaybackScope): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectCanPlay(getState())) return;
+    const step = getFirstStep({ ...selectPlaybackRules(getState()), scope }, sentenceIndex);
+    if (step) dispatch(stepStarted({ step, scope }));
+  };
+}
+
+export function advancePlayback(): AppThunk {
+  return (dispatch, getState) => {
+    const { step, scope } = getState().playback;
+    const nextStep = step && getNextStep(selectPlaybackRules(getState()), step);
+    dispatch(nextStep ? stepStarted({ step: nextStep, scope }) : playbackFinished());
+  };
+}
+
+/** The Play All/Pause button. */
+export function togglePlayback(): AppThunk {
+  return (dispatch, getState, { audio }) => {
+    const { status, scope, mode, currentIndex, hasReachedEnd } = getState().playback;
+    const isResumable = status === 'paused' && (scope === 'dialogue' || scope === 'sentence');
+    if (status === 'playing') {
+      dispatch(playbackPaused());
+      audio.pause();
+    } else if (isResumable && selectCanPlay(getState())) {
+      dispatch(playbackResumed());
+      audio.resume();
+    } else {
+      dispatch(startPlayback(hasReachedEnd && mode !== 'dictation' ? 0 : currentIndex, 'dialogue'));
+    }
+  };
+}
+
+/** Plays the adjacent sentence, continuing Play All if it is running. */
+export function skipSentence(offset: -1 | 1): AppThunk {
+  return (dispatch, getState) => {
+    const { status, scope, currentIndex } = getState().playback;
+    const isPlayingAll = status === 'playing' && scope === 'dialogue';
+    dispatch(startPlayback(currentIndex + offset, isPlayingAll ? 'dialogue' : 'sentence'));
+  };
+}
+
+export function retryPlayback(): AppThunk {
+  return (dispatch, getState) => {
+    const { currentIndex, scope } = getState().playback;
+    dispatch(startPlayback(currentIndex, scope));
+  };
+}

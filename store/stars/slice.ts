@@ -1,0 +1,27 @@
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import keyBy from 'lodash/keyBy';
+
+import { recordsLoaded } from '@/store/persistence/records';
+import type { Star } from '@/types/records';
+
+/** Keyed by sentence id. */
+const initialState: Record<string, Star> = {};
+
+export const starsSlice = createSlice({
+  name: 'stars',
+  initialState,
+  reducers: {
+    starAdded(state, { payload: star }: PayloadAction<Star>) {
+      state[star.sentenceId] = star;
+    },
+    starRemoved(state, { payload: sentenceId }: PayloadAction<string>) {
+      delete state[sentenceId];
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(recordsLoaded, (_state, { payload: records }) =>
+      freeze(keyBy(records.stars.rows, 'sentenceId')),
+    ),
+});
+
+export const { starAdded, starRemoved } = starsSlice.actions;
