@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row, SplitRow } from './Layout';
+
+interface StepperRowProps {
+  label: string;
+  hint?: string;
+  value: number;
+  range: { min: number; max: number };
+  onChange: (value: number) => void;
+}
+
+export function StepperRow({ label, hint, value, range, onChange }: StepperRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SplitRow>
+      <Column style={styles.labels}>
+        <AppText variant={hint ? 'bodyStrong' : 'body'}>{label}</AppText>
+        {hint && (
+          <AppText variant="caption" color="textMuted">
+            {hint}
+          </AppText>
+        )}
+      </Column>
+      <Row>
+        <IconButton
+          label={t('common.decrease', { label })}
+          icon="remove"
+          fill="controlFill"
+          disabled={value <= range.min}
+          onPress={() => onChange(value - 1)}
+        />
+        <AppText
+          variant="section"
+          isCentered
+          isScaleLimited
+          aria-live="polite"
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+        <IconButton
+          label={t('common.increase', { label })}
+          icon="add"
+          fill="controlFill"
+          disabled={value >= range.max}
+          onPress={() => onChange(value + 1)}
+        />
+      </Row>
+    </SplitRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flexShrink: 1 },
+  value: { minWidth: 28 },
+});
