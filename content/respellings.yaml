@@ -8,29 +8,55 @@
 # Korean names and words
 bibimbap: bee-bim-bop
 Busan: Boo-sonn
+Chanho: Chon-ho
+Eunseo: Un-suh
 Hana: Hahna
+hanbok: hahn-boke
 Hyejin: Hay-jin
+Hyun: Hee-yun
+Hyunsik: Hee-yun-sheek
 Jaemin: Jay-min
+Jeju: Jay-joo
+Jeonju: John-joo
+Jihye: Jee-hay
+Jiwon: Jee-won
 Jun: June
 Junho: June-ho
+Junseo: June-suh
+Kang: Kahng
+kimbap: kim-bop
+Mirim: Mee-rim
+nunchi: noon-chee
+Seokjin: Sock-jin
+Soyeon: So-yun
 Sungho: Sung-ho
+Taeho: Tay-ho
+Taemin: Tay-min
 Taeyang: Tay-yahng
+Wonjae: Won-jay
 
 # Other names
 Aisha: Eye-ee-sha
+Joelle: Joe-el
 Kira: Keera
+Kyla: Kye-la
 Lima: Leema
+Mochi: Moe-chee
+Nina: Neena
+Priya: Pree-ya
 
 # Contractions
 aren't: arnt
 hasn't: hazzent
 haven't: havvant
 isn't: izzent
+mustn't: mussent
 they're: there
 we're: weir
 
 # Abbreviations
 AI: ay eye
+Dr.: Doctor
 EOD: ee oh dee
 ID: eye dee
 Ms.: Miz
@@ -39,7 +65,9 @@ Wi-Fi: why-fye
 # Loanwords, compounds and other words outside the voices' dictionaries
 café: cafe
 cafés: cafes
+carpool: car pool
 celiac: seeliac
+chatbot: chat bot
 chemo: keemo
 cilantro: sill-on-tro
 colonoscopy: colon-oscopy
@@ -52,11 +80,14 @@ hmm: hum
 latte: lah-tay
 meatloaf: meat loaf
 prediabetic: pre diabetic
+prenup: pree-nup
 resized: ree-sized
 résumé: rez-oo-may
 selfies: selfees
 sugarcoat: sugar coat
+sugarcoating: sugar coating
 toothache: tooth ache
+vegan: veegan
 wobbles: wahbles
 
 # Homographs, in phrases that allow one reading only. For any other, set `spoken` on the sentence.
@@ -75,7 +106,9 @@ lives alone: livs alone
 lives by: livs by
 lives in: livs in
 lives there: livs there
+lives up: livs up
 lives upstairs: livs upstairs
+play live: play live # Exempts the adverb from the entry for the verb.
 please read: please reed
 reading: rieding
 so close: so kloce

@@ -11,11 +11,16 @@ const TRIM_START_FILTER = 'silenceremove=start_periods=1:start_threshold=-50dB:s
 
 const AUDIO_FILTERS = [
   'aformat=channel_layouts=mono',
+  // Loudness is measured in 400 ms blocks; a shorter input has none.
+  'apad=whole_dur=500ms',
   // The target is -18 LUFS. loudnorm undershoots it on short clips with high peaks, so it
   // normalizes to a level that every clip reaches, and the limiter adds the remaining 8 dB.
   'loudnorm=I=-26:LRA=11',
   `aformat=channel_layouts=mono:sample_rates=${SAMPLE_RATE_HZ}`,
   'alimiter=level_in=8dB:limit=-2dB:level=false',
+  // In ffmpeg 5.1, silenceremove can discard all of an input that does not start with silence.
+  'adelay=100',
+  'apad=pad_dur=100ms',
   TRIM_START_FILTER,
   'areverse',
   TRIM_START_FILTER,

@@ -25,17 +25,24 @@ const sentenceSchema = z
 const dialogueSchema = z
   .object({
     id: optionalTextSchema,
+    topic: optionalTextSchema,
     voices: z.record(textSchema, optionalTextSchema).optional().catch(undefined),
     sentences: z.array(sentenceSchema).catch([]),
   })
   .catch({ sentences: [] });
 const fileSchema = z.array(dialogueSchema).catch([]);
 
-interface ReferenceContext {
-  file: YamlFile;
+/** Shared by all files of one run. `checkReferences` adds each file's entries to the maps. */
+export interface SourceIndex {
   voiceNames: string[];
-  /** The `file:line` of each id seen so far. Shared by all files, and extended by the check. */
+  /** The `file:line` of each id. */
   idLocations: Map<string, string>;
+  /** The first spelling of each topic, keyed by its lowercase letters and digits. */
+  topicSpellings: Map<string, string>;
+}
+
+interface ReferenceContext extends SourceIndex {
+  file: YamlFile;
 }
 
 export function resolveRecordingPath(sourceFilePath: string, recording: string): string {
@@ -52,6 +59,23 @@ function* checkId(
     yield createFieldProblem(fieldPath, `must be unique (first used at ${firstLocation})`, id);
   } else {
     idLocations.set(id, `${file.filePath}:${file.getLine(fieldPath)}`);
+  }
+}
+
+/** The app would show `Travel` and `travel.` as two topics. */
+function* checkTopic(
+  topic: string,
+  fieldPath: FieldPath,
+  { topicSpellings }: ReferenceContext,
+): Generator<FieldProblem> {
+  const key = topic
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+  const firstSpelling = topicSpellings.get(key) ?? topic;
+  topicSpellings.set(key, firstSpelling);
+  if (topic !== firstSpelling) {
+    yield createFieldProblem(fieldPath, `must have one spelling (first "${firstSpelling}")`, topic);
   }
 }
 
@@ -93,8 +117,9 @@ function* checkSentence(
 export function* checkReferences(context: ReferenceContext): Generator<FieldProblem> {
   const { file, voiceNames } = context;
 
-  for (const [index, { id, voices, sentences }] of fileSchema.parse(file.value).entries()) {
+  for (const [index, { id, topic, voices, sentences }] of fileSchema.parse(file.value).entries()) {
     if (id) yield* checkId(id, [index, 'id'], context);
+    if (topic) yield* checkTopic(topic, [index, 'topic'], context);
 
     for (const [speaker, voiceName] of Object.entries(voices ?? {})) {
       if (voiceName !== undefined && !voiceNames.includes(voiceName)) {

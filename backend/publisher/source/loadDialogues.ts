@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { checkReferences } from './checkReferences';
+import { checkReferences, type SourceIndex } from './checkReferences';
 import { SourceError, type SourceProblem } from './problems';
 import { locateProblem, readYamlFile } from './readYamlFile';
 import { type SourceDialogue, sourceFileSchema } from './sourceSchema';
@@ -25,14 +25,13 @@ export async function findSourceFiles(sourceDirectory: string): Promise<string[]
 
 async function loadSourceFile(
   filePath: string,
-  voiceNames: string[],
-  idLocations: Map<string, string>,
+  sourceIndex: SourceIndex,
 ): Promise<{ dialogues: SourceDialogue[]; problems: SourceProblem[] }> {
   const { file, problems: yamlProblems } = await readYamlFile(filePath);
   if (!file) return { dialogues: [], problems: yamlProblems };
 
-  const { data = [], problems } = validateSchema(sourceFileSchema, file.value ?? []);
-  const fieldProblems = [...problems, ...checkReferences({ file, voiceNames, idLocations })];
+  const { data = [], problems } = validateSchema(sourceFileSchema, file.value);
+  const fieldProblems = [...problems, ...checkReferences({ ...sourceIndex, file })];
   return {
     dialogues: data.map((dialogue) => ({ ...dialogue, filePath })),
     problems: fieldProblems
@@ -51,10 +50,14 @@ export async function loadDialogues(
   filePaths: string[],
   voiceNames: string[],
 ): Promise<SourceDialogue[]> {
-  const idLocations = new Map<string, string>();
+  const sourceIndex: SourceIndex = {
+    voiceNames,
+    idLocations: new Map(),
+    topicSpellings: new Map(),
+  };
   const results = [];
   for (const filePath of filePaths) {
-    results.push(await loadSourceFile(filePath, voiceNames, idLocations));
+    results.push(await loadSourceFile(filePath, sourceIndex));
   }
 
   const problems = results.flatMap((result) => result.problems);

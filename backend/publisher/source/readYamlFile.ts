@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFile, stat } from 'node:fs/promises';
 
+import { uniqBy } from 'lodash';
 import { type Document, isNode, LineCounter, parseDocument, visit } from 'yaml';
 
 import { MAX_SOURCE_FILE_BYTES } from './limits';
@@ -43,11 +44,13 @@ function createFileFailure(filePath: string, message: string): YamlResult {
 }
 
 function parseYaml(filePath: string, text: string): YamlResult {
+  // The parser's own line counting skips the lines inside an invalid token.
   const lineCounter = new LineCounter();
+  for (const { index } of text.matchAll(/^|(?<=\n)/g)) lineCounter.addNewLine(index);
+
   // The failsafe schema keeps unquoted values such as `No`, `7:30` and `1.50` as written.
   const document = parseDocument(text, {
     schema: 'failsafe',
-    lineCounter,
     prettyErrors: false,
     logLevel: 'error',
   });
@@ -59,11 +62,15 @@ function parseYaml(filePath: string, text: string): YamlResult {
   }
 
   if (document.errors.length > 0) {
-    return {
-      problems: document.errors.map(({ pos, message }) =>
-        createProblem(pos[0], `invalid YAML (${message})`),
-      ),
-    };
+    const tabOffset = text.search(/^ *\t+ *\S/m);
+    if (tabOffset >= 0)
+      return { problems: [createProblem(tabOffset, 'indentation must not use tabs')] };
+
+    const problems = document.errors.map(({ pos, message }) =>
+      createProblem(pos[0], `invalid YAML (${message})`),
+    );
+    // One mistake can cause several parser errors on its line.
+    return { problems: uniqBy(problems, 'line') };
   }
   return {
     file: {
@@ -87,7 +94,8 @@ export async function readYamlFile(filePath: string): Promise<YamlResult> {
     const bytes = await readFile(filePath);
     if (!isUtf8(bytes)) return createFileFailure(filePath, 'file encoding must be UTF-8');
 
-    return parseYaml(filePath, new TextDecoder().decode(bytes));
+    const text = new TextDecoder().decode(bytes);
+    return parseYaml(filePath, text.replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' '));
   } catch (error) {
     // The file is unreadable, or it has an unresolved or excessively expanded alias.
     return createFileFailure(filePath, getErrorMessage(error));
