@@ -27,7 +27,7 @@ async function runStandInServer(options: CommandOptions): Promise<void> {
 }
 
 runProgram(
-  new Command('server:stand-in')
+  new Command('stand-in-server')
     .description('Serves the fixture on 127.0.0.1, optionally with a fault.')
     .option('--port <number>', 'port to listen on', parsePort, 4000)
     .option('--storage-directory <directory>', 'a storage directory to serve instead')
