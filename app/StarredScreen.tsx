@@ -10,8 +10,10 @@ import { StarredPlaceholder } from '@/components/starred/StarredPlaceholder';
 import { StarredRow } from '@/components/starred/StarredRow';
 import { CardSegment } from '@/components/ui/Card';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectCurrentSentence } from '@/store/playback/selectors';
 import { queueReleased } from '@/store/playback/slice';
 import {
+  selectIsPlayAllActive,
   selectStarredItems,
   selectUnresolvedStars,
   type StarredItem,
@@ -33,6 +35,9 @@ export function StarredScreen(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const items = useAppSelector(selectStarredItems);
+  const playAllSentenceId = useAppSelector((state) =>
+    selectIsPlayAllActive(state) ? selectCurrentSentence(state)?.id : undefined,
+  );
   const unresolvedStars = useAppSelector(selectUnresolvedStars);
 
   useFocusEffect(
@@ -55,7 +60,8 @@ export function StarredScreen(): ReactNode {
       data={items}
       keyExtractor={(item) => item.sentence.id}
       renderItem={renderItem}
-      ListHeaderComponent={<StarredHeader />}
+      fixedHeader={<StarredHeader />}
+      activeIndex={items.findIndex((item) => item.sentence.id === playAllSentenceId)}
     />
   );
 }

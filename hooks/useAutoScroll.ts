@@ -1,12 +1,24 @@
 import sum from 'lodash/sum';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import type { ScrollViewInstance, ScrollViewProps } from 'react-native';
+import { TextInput, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getScrollTarget } from '@/domain/scrollTarget';
 
+import { useDragTracking } from './useDragTracking';
+
 const LAYOUT_DEBOUNCE_MS = 60;
-const DRAG_COOLDOWN_MS = 2500;
+
+interface ListLayout {
+  currentIndex: number;
+  rowHeights: number[];
+  scrollOffset: number;
+  viewportHeight: number;
+  /** False once the learner has scrolled the current row out of view, until the row changes. */
+  isFollowing: boolean;
+  /** The first scroll, to the saved position, is not animated. */
+  hasPositioned: boolean;
+}
 
 interface AutoScroll {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollViewInstance | null> };
@@ -15,70 +27,80 @@ interface AutoScroll {
   scrollToEnd: () => void;
 }
 
+function measureCurrentRow({ rowHeights, currentIndex }: ListLayout): {
+  rowTop: number;
+  rowHeight: number;
+} {
+  return {
+    rowTop: sum(rowHeights.slice(0, currentIndex)),
+    rowHeight: rowHeights[currentIndex] ?? 0,
+  };
+}
+
 /** Keeps the row at `currentIndex` in view, except while the learner is scrolling. */
 export function useAutoScroll(currentIndex: number, listPadding: number): AutoScroll {
-  const isMotionReduced = useReducedMotion();
+  const isAnimated = !useReducedMotion();
+  const { dragProps, checkIsDragging } = useDragTracking();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const listRef = useRef({
+  const layoutRef = useRef<ListLayout>({
     currentIndex,
-    rowHeights: [] as number[],
+    rowHeights: [],
     scrollOffset: 0,
     viewportHeight: 0,
-    suspendedUntil: 0,
+    isFollowing: true,
     hasPositioned: false,
   });
 
   const scheduleScroll = useCallback(() => {
+    if (!layoutRef.current.isFollowing) return;
     clearTimeout(timerRef.current);
     timerRef.current = setTimeout(() => {
-      const list = listRef.current;
-      const rowHeight = list.rowHeights[list.currentIndex];
-      if (!rowHeight || !list.viewportHeight || Date.now() < list.suspendedUntil) return;
-      const rowTop = sum(list.rowHeights.slice(0, list.currentIndex));
-      const target = getScrollTarget({ ...list, rowTop, rowHeight: rowHeight + 2 * listPadding });
-      if (target !== null)
-        scrollViewRef.current?.scrollTo({
-          y: target,
-          animated: list.hasPositioned && !isMotionReduced,
-        });
-      list.hasPositioned = true;
+      const layout = layoutRef.current;
+      const { rowTop, rowHeight } = measureCurrentRow(layout);
+      // The dictation field must clear the keyboard even right after a drag.
+      const isSuspended = checkIsDragging() && !TextInput.State.currentlyFocusedInput();
+      if (!rowHeight || !layout.viewportHeight || isSuspended) return;
+      const y = getScrollTarget({ ...layout, rowTop, rowHeight: rowHeight + 2 * listPadding });
+      if (y !== null)
+        scrollViewRef.current?.scrollTo({ y, animated: layout.hasPositioned && isAnimated });
+      layout.hasPositioned = true;
     }, LAYOUT_DEBOUNCE_MS);
-  }, [isMotionReduced, listPadding]);
+  }, [checkIsDragging, isAnimated, listPadding]);
 
   useEffect(() => {
-    listRef.current.currentIndex = currentIndex;
+    Object.assign(layoutRef.current, { currentIndex, isFollowing: true });
     scheduleScroll();
     return () => clearTimeout(timerRef.current);
   }, [currentIndex, scheduleScroll]);
 
-  const reportRowHeight = useCallback(
-    (rowIndex: number, height: number) => {
-      listRef.current.rowHeights[rowIndex] = height;
-      scheduleScroll();
-    },
-    [scheduleScroll],
-  );
-
   return {
-    reportRowHeight,
-    scrollToEnd: () => scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced }),
+    reportRowHeight: useCallback(
+      (rowIndex, height) => {
+        layoutRef.current.rowHeights[rowIndex] = height;
+        scheduleScroll();
+      },
+      [scheduleScroll],
+    ),
+    scrollToEnd: useCallback(() => {
+      clearTimeout(timerRef.current);
+      layoutRef.current.isFollowing = false;
+      scrollViewRef.current?.scrollToEnd({ animated: isAnimated });
+    }, [isAnimated]),
     scrollViewProps: {
+      ...dragProps,
       ref: scrollViewRef,
       scrollEventThrottle: 50,
       onScroll(event) {
-        listRef.current.scrollOffset = event.nativeEvent.contentOffset.y;
+        const layout = layoutRef.current;
+        const { rowTop, rowHeight } = measureCurrentRow(layout);
+        const scrollOffset = event.nativeEvent.contentOffset.y;
+        layout.scrollOffset = scrollOffset;
+        layout.isFollowing =
+          rowTop + rowHeight > scrollOffset && rowTop < scrollOffset + layout.viewportHeight;
       },
-      onScrollBeginDrag() {
-        listRef.current.suspendedUntil = Infinity;
-      },
-      onScrollEndDrag() {
-        listRef.current.suspendedUntil = Date.now() + DRAG_COOLDOWN_MS;
-      },
-      // A resize, such as the keyboard's, overrides the cooldown so that the field stays visible.
       onLayout(event) {
-        listRef.current.viewportHeight = event.nativeEvent.layout.height;
-        listRef.current.suspendedUntil = 0;
+        layoutRef.current.viewportHeight = event.nativeEvent.layout.height;
         scheduleScroll();
       },
     },

@@ -6,6 +6,8 @@ import type { DialogueSummary } from '@/types/content';
 
 import { useAppSelector } from './useAppStore';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface Formatters {
   formatTopic: (topic: string) => string;
   /** "Ordering · 8 sentences" */
@@ -22,10 +24,14 @@ export function useFormatters(): Formatters {
     return nameKey ? t(`topics.${nameKey}`) : topic;
   }
 
+  function formatDialogueDetails({ topic, sentenceCount }: DialogueSummary): string {
+    const countText = t('common.sentenceCount', { count: sentenceCount });
+    return `${formatTopic(topic)} · ${countText.replace(' ', NO_BREAK_SPACE)}`;
+  }
+
   return {
     formatTopic,
-    formatDialogueDetails: ({ topic, sentenceCount }) =>
-      `${formatTopic(topic)} · ${t('common.sentenceCount', { count: sentenceCount })}`,
+    formatDialogueDetails,
     formatDate: (timestamp) =>
       getLocalTime(new Date(timestamp), timeZone)
         .locale(i18n.language)

@@ -48,7 +48,7 @@ export function AnswerField({ sentence }: { sentence: Sentence }): ReactNode {
         // Android keyboards hide their suggestions only for this input type.
         keyboardType={Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'}
         enterKeyHint="done"
-        submitBehavior="blurAndSubmit"
+        blurOnSubmit
         style={[styles.input, { color: colors.text }]}
         onChangeText={(text) =>
           dispatch(answerTyped({ sentenceIndex: sentence.index, typedText: text }))

@@ -8,12 +8,17 @@ import type { SentenceHighlight } from '@/store/player/selectors';
 
 const FADE = { duration: TRANSITION_DURATION_MS };
 
-export function SentenceHighlightLayer({ highlight }: { highlight: SentenceHighlight }): ReactNode {
+interface SentenceHighlightLayerProps {
+  highlight: SentenceHighlight | 'correct';
+}
+
+export function SentenceHighlightLayer({ highlight }: SentenceHighlightLayerProps): ReactNode {
   const colors = useColors();
   const { fill, border } = {
     none: { fill: colors.card, border: colors.card },
     listen: { fill: colors.primaryTint, border: colors.primary },
     speak: { fill: colors.accentTint, border: colors.accent },
+    correct: { fill: colors.successTint, border: colors.success },
   }[highlight];
   const colorStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(fill, FADE),

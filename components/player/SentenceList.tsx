@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -15,6 +15,10 @@ const LIST_PADDING = SPACING.sm;
 export function SentenceList({ dialogueId }: { dialogueId: string }): ReactNode {
   const sentences = useAppSelector((state) => state.playback.sentences);
   const currentIndex = useAppSelector((state) => state.playback.currentIndex);
+  const hasFinishedPlayAll = useAppSelector(
+    ({ playback }) =>
+      playback.hasReachedEnd && playback.scope === 'dialogue' && playback.mode !== 'dictation',
+  );
   const { scrollViewProps, reportRowHeight, scrollToEnd } = useAutoScroll(
     currentIndex,
     LIST_PADDING,
@@ -22,6 +26,11 @@ export function SentenceList({ dialogueId }: { dialogueId: string }): ReactNode 
   // The sentence stays set while the sheet slides out.
   const [lookup, setLookup] = useState<{ sentence: Sentence; isOpen: boolean }>();
   const openLookup = useCallback((sentence: Sentence) => setLookup({ sentence, isOpen: true }), []);
+
+  // Brings Mark complete into view.
+  useEffect(() => {
+    if (hasFinishedPlayAll) scrollToEnd();
+  }, [hasFinishedPlayAll, scrollToEnd]);
 
   return (
     <>

@@ -7,6 +7,7 @@ import { AppPressable } from '@/components/ui/AppPressable';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { selectShownGrade } from '@/store/dictation/selectors';
 import { startPlayback } from '@/store/playback/thunks';
 import { selectHighlight } from '@/store/player/selectors';
 import type { Sentence } from '@/types/catalogue';
@@ -31,6 +32,9 @@ export const SentenceRow = memo(function SentenceRow({
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const highlight = useAppSelector((state) => selectHighlight(state, sentence));
+  const isAnswerCorrect = useAppSelector(
+    (state) => selectShownGrade(state, sentence.index)?.isCorrect,
+  );
   const isCurrent = highlight !== 'none';
   const playSentence = (): void => dispatch(startPlayback(sentence.index, 'sentence'));
 
@@ -41,7 +45,7 @@ export const SentenceRow = memo(function SentenceRow({
       onLayout={(event) => onHeightChange(sentence.index, event.nativeEvent.layout.height)}
     >
       <Card>
-        <SentenceHighlightLayer highlight={highlight} />
+        <SentenceHighlightLayer highlight={isCurrent && isAnswerCorrect ? 'correct' : highlight} />
         {/* One touch target, but one screen-reader element for each language. */}
         <AppPressable
           accessible={false}

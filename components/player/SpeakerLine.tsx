@@ -44,6 +44,10 @@ interface SpeakerLineProps {
 export function SpeakerLine({ sentence, highlight }: SpeakerLineProps): ReactNode {
   const isCurrent = highlight !== 'none';
   const caption = useModeCaption(sentence, isCurrent);
+  const isAnswerCorrect = useAppSelector(
+    (state) => selectShownGrade(state, sentence.index)?.isCorrect,
+  );
+  const highlightColor = highlight === 'speak' ? 'accentText' : 'primary';
   const isAudible = useAppSelector(
     (state) => isCurrent && selectPlayingStepKind(state) === 'sentence',
   );
@@ -56,12 +60,13 @@ export function SpeakerLine({ sentence, highlight }: SpeakerLineProps): ReactNod
       {caption && (
         <AppText
           variant="captionStrong"
-          color={highlight === 'speak' ? 'accentText' : 'primary'}
+          color={isAnswerCorrect ? 'success' : highlightColor}
           isScaleLimited
         >
           · {caption}
         </AppText>
       )}
+      {isAnswerCorrect && <Icon name="checkmark-circle" size={16} color="success" />}
       {isAudible && <Icon name="volume-high" size={16} color="primary" />}
     </Row>
   );

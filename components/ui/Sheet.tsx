@@ -83,26 +83,29 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps):
           onClose={onClose}
         >
           <BottomSheetScrollView
+            stickyHeaderIndices={[0]}
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
-            <View style={[styles.handle, { backgroundColor: colors.border }]} />
-            <Row gap="sm">
-              <Column isFlexible>
-                {header ?? (
-                  <AppText variant="section" role="heading">
-                    {title}
-                  </AppText>
-                )}
-              </Column>
-              <IconButton
-                label={t('common.close')}
-                icon="close"
-                iconSize={18}
-                diameter={32}
-                fill="controlFill"
-                onPress={onClose}
-              />
-            </Row>
+            <View style={{ backgroundColor: colors.card }}>
+              <View style={[styles.handle, { backgroundColor: colors.border }]} />
+              <Row gap="sm" style={styles.header}>
+                <Column isFlexible>
+                  {header ?? (
+                    <AppText variant="section" role="heading" isScaleLimited>
+                      {title}
+                    </AppText>
+                  )}
+                </Column>
+                <IconButton
+                  label={t('common.close')}
+                  icon="close"
+                  iconSize={18}
+                  diameter={32}
+                  fill="controlFill"
+                  onPress={onClose}
+                />
+              </Row>
+            </View>
             {children}
           </BottomSheetScrollView>
         </BottomSheet>
@@ -117,6 +120,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  content: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: 20 },
-  handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: RADIUS.full },
+  content: { paddingHorizontal: 20 },
+  header: { paddingVertical: SPACING.sm },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 5,
+    marginTop: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
 });
