@@ -6,6 +6,9 @@ import type { Level } from '@/types/catalogue';
 import type { TabParamList } from '@/types/navigation';
 import type { PracticeMode } from '@/types/practice';
 
+/** A B1 dialogue of the fixture, with eight sentences. */
+export const SAMPLE_TITLE = 'A mix-up at the café';
+
 /** A page object: operates the exported preview as a learner would. */
 export class PreviewApp {
   constructor(
@@ -19,10 +22,33 @@ export class PreviewApp {
     await this.page.goto(this.url);
   }
 
+  /** Reloads once IndexedDB has committed the writes in progress. */
+  async relaunch(): Promise<void> {
+    await this.page.evaluate(
+      () =>
+        new Promise((resolve) => {
+          const request = indexedDB.open('hanmadi-storage');
+          request.addEventListener('success', () =>
+            request.result
+              .transaction('values')
+              .objectStore('values')
+              .count()
+              .addEventListener('success', () => resolve(null)),
+          );
+        }),
+    );
+    await this.page.reload();
+  }
+
   async launchAndOnboard(level: Level = 'B1'): Promise<void> {
     await this.launch();
     await this.page.getByRole('radio', { name: level }).click();
     await this.pressButton(this.strings.onboarding.start);
+  }
+
+  async launchIntoSampleDialogue(): Promise<void> {
+    await this.launchAndOnboard();
+    await this.openDialogue(SAMPLE_TITLE);
   }
 
   getButton(name: string): Locator {
@@ -49,6 +75,11 @@ export class PreviewApp {
     await this.page
       .getByRole('radio', { name: this.strings.player.modes[mode], exact: true })
       .click();
+  }
+
+  async selectSpeed(label: string): Promise<void> {
+    await this.page.getByRole('button', { name: this.strings.player.speed }).click();
+    await this.page.getByRole('radio', { name: label }).click();
   }
 
   async openTab(tabName: keyof TabParamList): Promise<void> {

@@ -1,6 +1,7 @@
+import { SAMPLE_TITLE } from '@/dev/browser/PreviewApp';
 import { readFixtureCatalogue } from '@/dev/fixture/readFixture';
 
-import { SAMPLE_TITLE, type Scenario } from './scenario';
+import type { Scenario } from './scenario';
 
 const SECOND_TITLE = readFixtureCatalogue().dialogues.find(
   ({ level, title }) => level === 'B1' && title !== SAMPLE_TITLE,

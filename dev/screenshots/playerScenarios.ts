@@ -1,19 +1,14 @@
-import type { PreviewApp } from '@/dev/browser/PreviewApp';
+import { SAMPLE_TITLE } from '@/dev/browser/PreviewApp';
 
-import { SAMPLE_TITLE, type Scenario } from './scenario';
+import type { Scenario } from './scenario';
 import { injectStorageFault } from './storageFaults';
 
 const RECORDING_DURATION_MS = 2000;
 
-async function openSampleDialogue(app: PreviewApp): Promise<void> {
-  await app.launchAndOnboard();
-  await app.openDialogue(SAMPLE_TITLE);
-}
-
 export const PLAYER_SCENARIOS: Record<string, Scenario> = {
   listening: async (app, capture) => {
     const { page, strings } = app;
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await capture('player-first-use');
     await app.pressButton(strings.player.dismissHint);
     await app.toggleStar(2);
@@ -36,7 +31,7 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
 
   speaking: async (app, capture) => {
     const { page, strings } = app;
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await app.selectMode('shadow');
     await app.pressButton(strings.practice.options);
     await capture('practice-options');
@@ -52,7 +47,7 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
 
   dictation: async (app, capture) => {
     const { page, strings } = app;
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await app.selectMode('dictation');
     await capture('dictation-empty');
     await app.pressButton(strings.player.dismissHint);
@@ -73,7 +68,7 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
 
   recording: async (app, capture) => {
     const { page, strings } = app;
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await app.pressButton(strings.player.dismissHint);
     await app.pressSentence(2);
     await app.pressButton(strings.recording.record);
@@ -92,7 +87,7 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
 
   'network faults': async (app, capture) => {
     const { server, strings } = app;
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await app.setOnline(false);
     await capture('player-offline');
     await app.setOnline(true);
@@ -111,12 +106,12 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
 
   'slow shard': async (app, capture) => {
     await injectStorageFault(app.page, { method: 'get', keyPart: ':sentences:', kind: 'hang' });
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await capture('player-loading');
   },
 
   'unreadable shard': async (app, capture) => {
-    await openSampleDialogue(app);
+    await app.launchIntoSampleDialogue();
     await app.toggleStar(0);
     await app.pressButton(app.strings.common.back);
     await injectStorageFault(app.page, { method: 'get', keyPart: ':sentences:', kind: 'error' });

@@ -1,4 +1,4 @@
-import { SAMPLE_TITLE, type Scenario } from './scenario';
+import type { Scenario } from './scenario';
 import { injectStorageFault } from './storageFaults';
 
 export const TODAY_SCENARIOS: Record<string, Scenario> = {
@@ -75,8 +75,7 @@ export const TODAY_SCENARIOS: Record<string, Scenario> = {
   },
 
   'low storage': async (app, capture) => {
-    await app.launchAndOnboard();
-    await app.openDialogue(SAMPLE_TITLE);
+    await app.launchIntoSampleDialogue();
     await app.page.evaluate(() => {
       navigator.storage.estimate = () => Promise.resolve({ quota: 0 });
     });
