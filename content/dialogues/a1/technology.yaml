@@ -380,7 +380,7 @@
       notes:
         - phrase: something pink
           meaning: 분홍색인 무언가
-          explanation: something을 꾸미는 형용사는 뒤에 와요. something new도 같은 순서예요.
+          explanation: 정체를 모르는 것을 색으로만 가리키는 말이에요. pink something이라고 하지 않아요.
     - id: s-5807-01
       speaker: Alma
       english: Is my camera broken?
@@ -502,7 +502,7 @@
       notes:
         - phrase: go ahead
           meaning: 어서 해
-          explanation: 해도 되냐는 물음에 선뜻 허락하는 대답이에요.
+          explanation: Can I로 물은 사람에게 해 보라고 할 때 써요. 이어서 '고어헤드'처럼 들려요.
     - id: s-5809-07
       speaker: Sena
       english: Oh, they both work!
@@ -1377,7 +1377,7 @@
       notes:
         - phrase: still work
           meaning: 아직 작동하다
-          explanation: 기계가 주어일 때 work는 '일하다'가 아니라 '작동하다'예요.
+          explanation: 오래된 기계가 지금도 되는지 물을 때 써요. still은 일반 동사 앞에 놓아요.
     - id: s-5826-10
       speaker: Mom
       english: Maybe. It needs two batteries.
@@ -1490,7 +1490,7 @@
       notes:
         - phrase: No way
           meaning: 절대 싫어
-          explanation: 친한 사이에 쓰는 강한 거절이에요. 놀랐을 때는 '말도 안 돼'라는 뜻이 돼요.
+          explanation: 그냥 No보다 훨씬 단호해요. 윗사람이나 손님에게는 무례하게 들릴 수 있어요.
     - id: s-5829-03
       speaker: Haley
       english: Try one of mine.
