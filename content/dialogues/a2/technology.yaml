@@ -228,7 +228,7 @@
       notes:
         - phrase: Hold on
           meaning: 잠깐만요
-          explanation: 통화 중에 끊지 말고 기다려 달라고 할 때 써요.
+          explanation: 뭔가를 확인하느라 상대를 잠시 기다리게 할 때 해요. Hang on도 같은 뜻이에요.
     - id: s-5903-15
       speaker: Mr. Lim
       english: Jay, can you get under the desk?
