@@ -793,7 +793,7 @@
       notes:
         - phrase: made the whole thing up
           meaning: 전부 지어냈다
-          explanation: make up은 없는 이야기나 핑계를 꾸며 낸다는 뜻이에요.
+          explanation: the whole thing을 가운데 넣어 일부가 아니라 통째로 허구라는 점을 강조해요.
     - id: s-6014-05
       speaker: Student
       english: But the author is real. I've read her other work.
@@ -1319,7 +1319,7 @@
       notes:
         - phrase: comes in handy
           meaning: 요긴하게 쓰이다
-          explanation: 갖고 있던 물건이나 기술이 마침 도움이 될 때 써요.
+          explanation: handy는 쓰기 편하다는 뜻이에요. 언젠가 쓸모 있을 물건에는 might come in handy라고 해요.
     - id: s-6024-04
       speaker: Neighbor
       english: Would you have to design it from scratch?
