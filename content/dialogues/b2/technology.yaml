@@ -117,7 +117,7 @@
       notes:
         - phrase: Had I known
           meaning: 알았더라면
-          explanation: If I had known에서 if를 빼고 순서를 바꾼 형태로, 조금 더 격식 있게 들려요.
+          explanation: Had로 시작하지만 질문이 아니라 과거에 대한 가정이에요. 뒤에 would have가 따라와요.
     - id: s-6102-05
       speaker: Agent
       english: I understand, and I can offer you twenty percent off the current model.
@@ -691,7 +691,7 @@
       notes:
         - phrase: break it to you
           meaning: 안 좋은 소식을 전하다
-          explanation: I hate to와 함께 상대의 기대를 깨는 말을 꺼낼 때 써요.
+          explanation: break the news에서 온 말로, it은 상대가 듣고 실망할 사실을 가리켜요.
 
 - id: d-6113
   level: B2
