@@ -1,6 +1,13 @@
 import { diffArrays } from 'diff';
+import chunk from 'lodash/chunk';
+import uniqBy from 'lodash/uniqBy';
 
-import { hasCommonReading, splitSpokenWords, type SpokenWord } from './spokenWords';
+import {
+  hasCommonPrefix,
+  hasCommonReading,
+  splitSpokenWords,
+  type SpokenWord,
+} from './spokenWords';
 
 /** The most words that one written word can stand for, as in `$125.50`. */
 const MAX_SPAN_WORD_COUNT = 9;
@@ -18,12 +25,19 @@ export interface DictationGrade {
   expectedWordCount: number;
 }
 
+interface Hunk {
+  isMatch: boolean;
+  expectedWords: SpokenWord[];
+  wrongWords: SpokenWord[];
+}
+
 function createEntries(kind: WordDiffEntry['kind'], words: SpokenWord[]): WordDiffEntry[] {
   return words.map((word) => ({ kind, text: word.text }));
 }
 
 /** Counts the leading words of `words` that together read as `word`; 0 when there are none. */
 function countSpanWords(word: SpokenWord, words: SpokenWord[]): number {
+  if (!hasCommonPrefix(word, words[0]!)) return 0;
   const spanWords = words.slice(0, MAX_SPAN_WORD_COUNT);
   return (
     spanWords.findIndex((_, index) => hasCommonReading([word], spanWords.slice(0, index + 1))) + 1
@@ -32,28 +46,57 @@ function countSpanWords(word: SpokenWord, words: SpokenWord[]): number {
 
 /** Groups each span of `words` that reads as one of `otherWords`: `I am` for `I'm`. */
 function groupSpans(words: SpokenWord[], otherWords: SpokenWord[]): SpokenWord[][] {
+  const distinctWords = uniqBy(otherWords, 'text');
   const remainingWords = [...words];
   const spans: SpokenWord[][] = [];
   while (remainingWords.length > 0) {
-    const wordCounts = otherWords.map((word) => countSpanWords(word, remainingWords));
+    const wordCounts = distinctWords.map((word) => countSpanWords(word, remainingWords));
     spans.push(remainingWords.splice(0, Math.max(1, ...wordCounts)));
   }
   return spans;
 }
 
-function diffSpokenWords(expectedWords: SpokenWord[], typedWords: SpokenWord[]): WordDiffEntry[] {
+/** Splits both texts into alternating matching and differing hunks. */
+function listHunks(expectedSpans: SpokenWord[][], typedSpans: SpokenWord[][]): Hunk[] {
   // diffArrays reports an unchanged item from its second argument, here the expected spelling.
-  const changes = diffArrays(
-    groupSpans(typedWords, expectedWords),
+  const changes = diffArrays(typedSpans, expectedSpans, { comparator: hasCommonReading });
+  const hunks: Hunk[] = [];
+  for (const { added, removed, value } of changes) {
+    const isMatch = !added && !removed;
+    if (hunks.at(-1)?.isMatch !== isMatch)
+      hunks.push({ isMatch, expectedWords: [], wrongWords: [] });
+    hunks.at(-1)![removed ? 'wrongWords' : 'expectedWords'].push(...value.flat());
+  }
+  return hunks;
+}
+
+function listWordHunks(expectedWords: SpokenWord[], typedWords: SpokenWord[]): Hunk[] {
+  return listHunks(chunk(expectedWords, 1), chunk(typedWords, 1));
+}
+
+function createHunkEntries({ isMatch, expectedWords, wrongWords }: Hunk): WordDiffEntry[] {
+  // Words that differ singly can match as a whole: `7 30pm` for `7:30 p.m.`
+  if (isMatch || hasCommonReading(expectedWords, wrongWords)) {
+    return createEntries('correct', expectedWords);
+  }
+  return [...createEntries('wrong', wrongWords), ...createEntries('missing', expectedWords)];
+}
+
+function countErrors(diff: WordDiffEntry[]): number {
+  return diff.filter((entry) => entry.kind !== 'correct').length;
+}
+
+function diffSpokenWords(expectedWords: SpokenWord[], typedWords: SpokenWord[]): WordDiffEntry[] {
+  const wordDiff = listWordHunks(expectedWords, typedWords).flatMap(createHunkEntries);
+  const spanDiff = listHunks(
     groupSpans(expectedWords, typedWords),
-    {
-      comparator: hasCommonReading,
-    },
-  );
-  return changes.flatMap(({ added, removed, value }) => {
-    if (added) return createEntries('missing', value.flat());
-    return createEntries(removed ? 'wrong' : 'correct', value.flat());
-  });
+    groupSpans(typedWords, expectedWords),
+  )
+    // A span that was grouped on one side only may still match word by word.
+    .flatMap((hunk) => (hunk.isMatch ? hunk : listWordHunks(hunk.expectedWords, hunk.wrongWords)))
+    .flatMap(createHunkEntries);
+  // Spans can misalign a text that has both forms: "Here it is. It's chocolate."
+  return countErrors(spanDiff) < countErrors(wordDiff) ? spanDiff : wordDiff;
 }
 
 /** Grades what was heard: case, punctuation, spacing, contractions and numerals do not matter. */

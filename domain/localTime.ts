@@ -4,7 +4,7 @@ import moment, { type Moment } from 'moment';
 export type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 const getFormatter = memoize(
-  (timeZone: string | undefined) =>
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       year: 'numeric',
@@ -16,11 +16,17 @@ const getFormatter = memoize(
 );
 
 /**
- * Returns the wall-clock time of `instant` in `timeZone`. `Date`'s local fields are not used:
- * Hermes caches the UTC offset, and React Native never resets it after a time-zone change.
+ * Returns the wall-clock time of `instant` in `timeZone`. `Date`'s local fields serve only for an
+ * unknown zone: Hermes caches the UTC offset, and React Native never resets it after a zone change.
  */
 export function getLocalTime(instant: Date, timeZone: string | undefined): Moment {
-  return moment.utc(getFormatter(timeZone).format(instant), 'M/D/YYYY h:mm A', 'en');
+  if (timeZone === undefined) return moment(instant).locale('en');
+  try {
+    return moment.utc(getFormatter(timeZone).format(instant), 'M/D/YYYY h:mm A', 'en');
+  } catch {
+    // Intl throws a RangeError for a `timeZone` that its database lacks.
+    return getLocalTime(instant, undefined);
+  }
 }
 
 export function getDayPeriod(hour: number): DayPeriod {

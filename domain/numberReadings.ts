@@ -23,12 +23,17 @@ function readDigitPair(digits: string): string {
   return `${digits.startsWith('0') ? 'oh ' : ''}${toCardinal(Number(digits))}`;
 }
 
+/** "one million" → "one million", "a million". */
+function addArticleReadings(readings: string[]): string[] {
+  return [...readings, ...readings.map((reading) => reading.replace(/^one +(?=\w)/, 'a '))];
+}
+
 /** "150" → "one hundred fifty", "a hundred and fifty" and so on. */
 function readQuantity(digits: string): string[] {
   const readings = [{}, { and: true }, { hundredPairing: true }].map((options) =>
     toCardinal(Number(digits), options),
   );
-  return [...readings, ...readings.map((reading) => reading.replace(/^one /, 'a '))];
+  return addArticleReadings(readings);
 }
 
 /** Adds the readings of years, room numbers and phone numbers. */
@@ -66,17 +71,24 @@ function readClockTime(hourDigits: string, minuteDigits: string): string[] {
   return [`${hour} ${readDigitPair(minuteDigits)}`, ...(idioms[minuteDigits] ?? [])];
 }
 
-function readPrice(unit: string, wholeDigits: string, centDigits: string, scale: string): string[] {
-  // The unit is singular in "a $20 bill", and often unspoken.
-  const units = [unit, `${unit}s`];
+/** Reads an amount with an optional `scale`: "1.5 million", "a million". */
+function readAmount(wholeDigits: string, fractionDigits: string, scale: string): string[] {
+  if (Number(fractionDigits) > 0) {
+    return combineReadings(readDecimal(wholeDigits, fractionDigits), [scale]);
+  }
+  const readings = combineReadings(readInteger(wholeDigits), [scale]);
+  return wholeDigits === '1' ? addArticleReadings(readings) : readings;
+}
+
+function readPrice(
+  units: string[],
+  wholeDigits: string,
+  centDigits: string,
+  scale: string,
+): string[] {
   if (scale || Number(centDigits) === 0) {
-    const amounts = Number(centDigits)
-      ? readDecimal(wholeDigits, centDigits)
-      : readInteger(wholeDigits);
-    const readings = combineReadings(combineReadings(amounts, [scale]), [...units, '']);
-    return amounts.includes('one')
-      ? [...readings, ...combineReadings([`a ${scale}`], units)]
-      : readings;
+    const readings = combineReadings(readAmount(wholeDigits, centDigits, scale), units);
+    return wholeDigits === '1' && !scale ? addArticleReadings(readings) : readings;
   }
   const paddedCentDigits = centDigits.padEnd(2, '0');
   const cents = combineReadings(readQuantity(paddedCentDigits), ['cents', 'cent', '']);
@@ -95,8 +107,18 @@ function readPrice(unit: string, wholeDigits: string, centDigits: string, scale:
 export const NUMERAL_PATTERN =
   /[$€£₩]?\d+(?:,\d{3}(?!\d))*(?:\.\d+|:\d\d)?(?:(?:st|nd|rd|th|'?s)\b| ?(?:thousand|[mb]illion)\b)?/;
 
-/** Lists the ways to say a match of `NUMERAL_PATTERN`. `isDayOfMonth` adds the ordinal reading. */
-export function listNumberReadings(numeral: string, isDayOfMonth: boolean): string[] {
+interface NumeralContext {
+  /** Adds the ordinal reading: "May 5" → "May fifth". */
+  isDayOfMonth: boolean;
+  /** Adds the reading without the currency's name: "$20" → "twenty". */
+  isCurrencyOptional: boolean;
+}
+
+/** Lists the ways to say a match of `NUMERAL_PATTERN`. */
+export function listNumberReadings(
+  numeral: string,
+  { isDayOfMonth, isCurrencyOptional }: NumeralContext,
+): string[] {
   const [wholeDigits = '', fractionDigits = ''] = numeral.replaceAll(',', '').match(/\d+/g) ?? [];
   const suffix = numeral.match(/[a-z]+$/)?.[0] ?? '';
   const currencyName = CURRENCY_NAMES[numeral.charAt(0)];
@@ -104,7 +126,11 @@ export function listNumberReadings(numeral: string, isDayOfMonth: boolean): stri
   if ((wholeDigits + fractionDigits).length > MAX_CARDINAL_DIGIT_COUNT) {
     return readDigits(wholeDigits + fractionDigits);
   }
-  if (currencyName) return readPrice(currencyName, wholeDigits, fractionDigits, suffix);
+  if (currencyName) {
+    // The name is singular in "a $20 bill".
+    const units = [currencyName, `${currencyName}s`, ...(isCurrencyOptional ? [''] : [])];
+    return readPrice(units, wholeDigits, fractionDigits, suffix);
+  }
   if (numeral.includes(':')) return readClockTime(wholeDigits, fractionDigits);
   if (fractionDigits) {
     return combineReadings(
@@ -116,5 +142,5 @@ export function listNumberReadings(numeral: string, isDayOfMonth: boolean): stri
   const ordinals = Number(wholeDigits) > 0 ? [toOrdinal(Number(wholeDigits))] : cardinals;
   if (['st', 'nd', 'rd', 'th'].includes(suffix)) return ordinals;
   if (suffix === 's') return cardinals.map((reading) => `${reading.replace(/y$/, 'ie')}s`);
-  return combineReadings(isDayOfMonth ? [...cardinals, ...ordinals] : cardinals, [suffix]);
+  return [...readAmount(wholeDigits, '', suffix), ...(isDayOfMonth ? ordinals : [])];
 }

@@ -17,7 +17,7 @@ export interface SpokenWord {
 /** Only typed text may omit an apostrophe; in the expected text, `were` is never `we're`. */
 type TextOrigin = 'expected' | 'typed';
 
-const WORD_PATTERN = /\S*[$€£₩] ?\d\S*(?: (?:thousand|[mb]illion)\b\S*)?|\S+/gi;
+const WORD_PATTERN = /\S*\d (?:thousand|[mb]illion)\b\S*|\S+/gi;
 const TOKEN_PATTERN = new RegExp(`${NUMERAL_PATTERN.source}|[%&]|\\p{L}+(?:'\\p{L}+)*`, 'gu');
 const MONTH_PATTERN =
   /^(january|february|march|april|may|june|july|august|september|october|november|december)$/i;
@@ -35,35 +35,56 @@ function removeSeparators(reading: string): string {
   return reading.replace(/[ ',-]/g, '');
 }
 
+/** `dont` → `don't`. Ambiguous contractions are absent, so `were` never expands to `we are`. */
 const CONTRACTIONS_BY_LETTERS = new Map(
-  [...CONTRACTIONS.keys()].map((contraction) => [removeSeparators(contraction), contraction]),
+  [...CONTRACTIONS.keys()]
+    .filter((contraction) => !AMBIGUOUS_CONTRACTIONS.has(contraction))
+    .map((contraction) => [removeSeparators(contraction), contraction]),
 );
 
-function listWordReadings(token: string, origin: TextOrigin): Readings {
+function listWordReadings(token: string, origin: TextOrigin): string[] {
   const word = (origin === 'typed' && CONTRACTIONS_BY_LETTERS.get(token)) || token;
-  const fullForms = (CONTRACTIONS.get(word) ?? [SPELLING_VARIANTS.get(word) ?? word]).map(
-    removeSeparators,
-  );
-  const spellings = AMBIGUOUS_CONTRACTIONS.has(word) ? [word, token] : [removeSeparators(word)];
-  return uniq([...spellings, ...fullForms]);
+  const fullForms = CONTRACTIONS.get(word) ?? [SPELLING_VARIANTS.get(word) ?? word];
+  // A typed `we're` must not match an expected `were`.
+  return origin === 'typed' && AMBIGUOUS_CONTRACTIONS.has(word) ? fullForms : [word, ...fullForms];
+}
+
+/** Rewrites `don ' t` as `don't`, and both `$ 5` and `5$` as `$5`. */
+function attachSymbols(typedText: string): string {
+  return typedText
+    .replace(/(\p{L}) ?(['’‘ʼ`´′]) ?(?=(?:[stdm]|re|ve|ll)\b)/giu, '$1$2')
+    .replace(/(\d(?:[\d,.]*\d)?)([$€£₩])(?!\d)/g, '$2$1')
+    .replace(/([$€£₩]) (?=\d)/g, '$1');
 }
 
 export function splitSpokenWords(text: string, origin: TextOrigin): SpokenWord[] {
-  const writtenWords = text.match(WORD_PATTERN) ?? [];
+  const singleSpacedText = text.replace(/\s+/g, ' ');
+  const writtenText = origin === 'typed' ? attachSymbols(singleSpacedText) : singleSpacedText;
+  const writtenWords = writtenText.match(WORD_PATTERN) ?? [];
   return writtenWords
     .map((writtenWord, index) => {
       const normalizedWord = deburr(
         writtenWord.replace(/[’‘ʼ`´′]/g, "'").normalize('NFKC'),
       ).toLowerCase();
-      const isDayOfMonth = MONTH_PATTERN.test(writtenWords[index - 1] ?? '');
-      const tokens = (normalizedWord.match(TOKEN_PATTERN) ?? []).map((token) =>
-        /\d/.test(token)
-          ? uniq(listNumberReadings(token, isDayOfMonth).map(removeSeparators))
-          : listWordReadings(token, origin),
-      );
+      const context = {
+        isDayOfMonth: MONTH_PATTERN.test(writtenWords[index - 1] ?? ''),
+        isCurrencyOptional: origin === 'typed',
+      };
+      const tokens = (normalizedWord.match(TOKEN_PATTERN) ?? [])
+        .map((token) =>
+          /\d/.test(token) ? listNumberReadings(token, context) : listWordReadings(token, origin),
+        )
+        .map((readings) => uniq(readings.map(removeSeparators)));
       return { text: writtenWord, tokens };
     })
     .filter((word) => word.tokens.length > 0);
+}
+
+/** A cheap necessary condition for spans that start with these words to have a common reading. */
+export function hasCommonPrefix(firstWord: SpokenWord, secondWord: SpokenWord): boolean {
+  return firstWord.tokens[0]!.some((first) =>
+    secondWord.tokens[0]!.some((second) => first.startsWith(second) || second.startsWith(first)),
+  );
 }
 
 /** Reports whether some reading of `firstWords` spells the same as some reading of `secondWords`. */
