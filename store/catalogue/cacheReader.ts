@@ -22,12 +22,21 @@ function parseIndexPart(text: string | null, expectedLength: number): DialogueSu
   return JSON.parse(text) as DialogueSummary[];
 }
 
+/** Returns null when the value is absent or corrupt. Rejects when the read itself fails. */
+export async function readCatalogueMeta(storage: KeyValueStorage): Promise<CatalogueMeta | null> {
+  const text = await storage.getItem(META_KEY);
+  try {
+    return text === null ? null : catalogueMetaSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
 /** Returns null when no cache exists or any part of its index is unreadable. */
 export async function readCatalogueIndex(storage: KeyValueStorage): Promise<CatalogueIndex | null> {
   try {
-    const metaText = await storage.getItem(META_KEY);
-    if (metaText === null) return null;
-    const meta = catalogueMetaSchema.parse(JSON.parse(metaText));
+    const meta = await readCatalogueMeta(storage);
+    if (!meta) return null;
     const parts = await Promise.all(
       meta.indexLengths.map(async (expectedLength, partIndex) =>
         parseIndexPart(await storage.getItem(createIndexKey(meta, partIndex)), expectedLength),

@@ -1,3 +1,5 @@
+import truncate from 'lodash/truncate';
+
 import { validateDialogues, type RawCatalogue } from '@/domain/catalogueValidation';
 import { exceedsUtf8Size } from '@/domain/textSize';
 import type { KeyValueStorage } from '@/services/storage';
@@ -16,6 +18,8 @@ import type { CatalogueIndex } from './cacheReader';
 
 const MAX_VALUE_BYTES = 512 * 1024;
 const TARGET_VALUE_LENGTH = 64_000;
+/** Bounds the text that the index repeats, so two versions at the size limit fit Android's cap. */
+const MAX_PREVIEW_LENGTH = 120;
 
 export class CacheWriteError extends Error {}
 
@@ -64,7 +68,10 @@ async function writeShards(
     await writeValue(storage, createShardKey(cacheVersion, shardIndex), lines.join('\n'));
     items.forEach(
       ({ dialogue: { id, level, topic, title, sentenceCount }, content }, lineIndex) => {
-        const previewText = content.sentences[0]!.english;
+        const previewText = truncate(content.sentences[0]!.english, {
+          length: MAX_PREVIEW_LENGTH,
+          omission: '…',
+        });
         summaries.push({
           id,
           level,
@@ -109,7 +116,7 @@ export async function writeCatalogue(
 /** Deletes the keys of replaced versions and of interrupted updates. */
 export async function deleteUnreferencedKeys(
   storage: KeyValueStorage,
-  meta: CatalogueMeta | undefined,
+  meta: CatalogueMeta | null,
 ): Promise<void> {
   const isReferenced = (key: string): boolean =>
     !!meta && key.startsWith(createVersionPrefix(meta));

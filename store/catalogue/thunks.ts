@@ -4,8 +4,9 @@ import { CatalogueSizeError } from '@/api/contentApi';
 import { refreshConnectivity } from '@/store/device/thunks';
 import type { AppThunk } from '@/store/types';
 import type { DialogueContent } from '@/types/content';
+import type { CatalogueMeta } from '@/types/records';
 
-import { readDialogueContents } from './cacheReader';
+import { readCatalogueIndex, readCatalogueMeta, readDialogueContents } from './cacheReader';
 import { CacheWriteError, deleteUnreferencedKeys, writeCatalogue } from './cacheWriter';
 import { selectDialoguesById } from './selectors';
 import {
@@ -22,10 +23,28 @@ function classifyFailure(error: unknown): SyncFailure {
   return error instanceof CacheWriteError ? 'storageFull' : 'unavailable';
 }
 
-/** A failure is harmless here, since the next sync deletes the same keys. */
-function pruneCache(): AppThunk<Promise<unknown>> {
-  return (_dispatch, getState, { storage }) =>
-    Promise.allSettled([deleteUnreferencedKeys(storage, getState().catalogue.index?.meta)]);
+/** A cache whose index failed to load still counts: its read may succeed later. */
+function getCurrentMeta(): AppThunk<Promise<CatalogueMeta | null>> {
+  return async (_dispatch, getState, { storage }) =>
+    getState().catalogue.index?.meta ?? readCatalogueMeta(storage);
+}
+
+function pruneCache(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage }) => {
+    try {
+      await deleteUnreferencedKeys(storage, await dispatch(getCurrentMeta()));
+    } catch {
+      // The next sync deletes the same keys.
+    }
+  };
+}
+
+function loadMissingIndex(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage }) => {
+    if (getState().catalogue.index) return;
+    const index = await readCatalogueIndex(storage);
+    if (index) dispatch(catalogueLoaded(index));
+  };
 }
 
 function updateCatalogue(): AppThunk<Promise<void>> {
@@ -47,7 +66,8 @@ function updateCatalogue(): AppThunk<Promise<void>> {
     }
     try {
       await dispatch(pruneCache());
-      const revision = (index?.meta.revision ?? 0) + 1;
+      const meta = await dispatch(getCurrentMeta()).catch(() => null);
+      const revision = (meta?.revision ?? 0) + 1;
       const newIndex = await writeCatalogue(storage, catalogue, revision, (fraction) =>
         dispatch(syncProgressed({ phase: 'saving', fraction })),
       );
@@ -60,12 +80,12 @@ function updateCatalogue(): AppThunk<Promise<void>> {
 
 /** Replaces the cache when the server has a newer version. Any failure leaves the cache as it is. */
 export function syncCatalogue(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { enqueueSync }) =>
+  return (dispatch, _getState, { enqueueSync }) =>
     enqueueSync(async () => {
       dispatch(syncStarted());
       await dispatch(refreshConnectivity());
-      // Without an index the keys are kept: its read may have failed only this once.
-      if (getState().catalogue.index) await dispatch(pruneCache());
+      await dispatch(loadMissingIndex());
+      await dispatch(pruneCache());
       try {
         await dispatch(updateCatalogue());
       } catch (error) {

@@ -10,8 +10,8 @@ import { dailyPlanChanged } from './slice';
 
 type PlanKey = Pick<DailyPlan, 'date' | 'level' | 'dailyCount'>;
 
-function selectPlanKey({ catalogue, device, settings }: RootState): PlanKey | null {
-  if (!catalogue.index || !device.localDate || !settings.onboarded) return null;
+function selectPlanKey({ catalogue, device, launch, settings }: RootState): PlanKey | null {
+  if (!catalogue.index || !device.localDate || !launch.salt || !settings.onboarded) return null;
   return { date: device.localDate, level: settings.level, dailyCount: settings.dailyCount };
 }
 

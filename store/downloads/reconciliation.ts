@@ -9,6 +9,8 @@ import { deleteDirectories, removeDownloads } from './thunks';
 /** Removes records whose files are incomplete, and directories that no record names. */
 export function reconcileDownloadFiles(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { activeDownloads, files }) => {
+    // Without the records, every directory would appear unreferenced.
+    if (getState().launch.recordHealth.downloads === 'unreadable') return;
     const downloads = selectCompletedDownloads(getState());
     const directories = await files.listDirectories();
     const byteCounts = new Map(directories.map(({ name, byteCount }) => [name, byteCount]));

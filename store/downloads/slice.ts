@@ -1,6 +1,6 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import keyBy from 'lodash/keyBy';
 
+import { createIdMap, indexRows } from '@/store/idMap';
 import { recordsLoaded } from '@/store/persistence/records';
 import type { CompletedDownload, Download } from '@/types/records';
 
@@ -10,7 +10,7 @@ interface DownloadsState {
   progressFractions: Record<string, number>;
 }
 
-const initialState: DownloadsState = { records: {}, progressFractions: {} };
+const initialState: DownloadsState = { records: createIdMap(), progressFractions: createIdMap() };
 
 function failIfInterrupted(download: Download): Download {
   return download.state === 'downloading' ? { ...download, state: 'failed' } : download;
@@ -35,9 +35,13 @@ export const downloadsSlice = createSlice({
     },
     downloadFailed(state, { payload: dialogueId }: PayloadAction<string>) {
       state.records[dialogueId] = { dialogueId, state: 'failed' };
+      delete state.progressFractions[dialogueId];
     },
     downloadsRemoved(state, { payload: dialogueIds }: PayloadAction<string[]>) {
-      for (const dialogueId of dialogueIds) delete state.records[dialogueId];
+      for (const dialogueId of dialogueIds) {
+        delete state.records[dialogueId];
+        delete state.progressFractions[dialogueId];
+      }
     },
     downloadsVerified(
       state,
@@ -51,7 +55,8 @@ export const downloadsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(recordsLoaded, (state, { payload: records }) => {
-      state.records = freeze(keyBy(records.downloads.rows.map(failIfInterrupted), 'dialogueId'));
+      const downloads = records.downloads.rows.map(failIfInterrupted);
+      state.records = freeze(indexRows(downloads, (download) => download.dialogueId));
     }),
 });
 

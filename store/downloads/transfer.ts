@@ -33,7 +33,7 @@ export async function transferClips(
     const bytes = await files.readFile(path);
     if (!isCompleteMp3(bytes)) throw new Error(`${audioKey} must be a complete MP3 file`);
     completedCount += 1;
-    onProgress(completedCount / audioKeys.length);
+    if (!controller.signal.aborted) onProgress(completedCount / audioKeys.length);
     return bytes.length;
   }
 

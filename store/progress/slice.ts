@@ -1,11 +1,11 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import keyBy from 'lodash/keyBy';
 
+import { createIdMap, indexRows } from '@/store/idMap';
 import { recordsLoaded } from '@/store/persistence/records';
 import type { Progress } from '@/types/records';
 
 /** Keyed by dialogue id. */
-const initialState: Record<string, Progress> = {};
+const initialState = createIdMap<Progress>();
 
 export const progressSlice = createSlice({
   name: 'progress',
@@ -24,11 +24,11 @@ export const progressSlice = createSlice({
       const progress = state[payload.dialogueId];
       if (progress) progress.completedAt = payload.completedAt;
     },
-    progressReset: () => ({}),
+    progressReset: () => initialState,
   },
   extraReducers: (builder) =>
     builder.addCase(recordsLoaded, (_state, { payload: records }) =>
-      freeze(keyBy(records.progress.rows, 'dialogueId')),
+      freeze(indexRows(records.progress.rows, (progress) => progress.dialogueId)),
     ),
 });
 

@@ -1,6 +1,7 @@
 import { createSlice, freeze, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { catalogueLoaded } from '@/store/catalogue/slice';
+import { createIdMap } from '@/store/idMap';
 import type { Sentence } from '@/types/catalogue';
 
 /** By sentence id. Null marks a sentence that the catalogue no longer has. */
@@ -12,14 +13,14 @@ interface StarredState {
   hasLoadFailed: boolean;
 }
 
-const initialState: StarredState = { sentences: {}, hasLoadFailed: false };
+const initialState: StarredState = { sentences: createIdMap(), hasLoadFailed: false };
 
 export const starredSlice = createSlice({
   name: 'starred',
   initialState,
   reducers: {
     starredSentencesLoaded(state, { payload: sentences }: PayloadAction<ResolvedSentences>) {
-      state.sentences = freeze({ ...original(state.sentences), ...sentences });
+      state.sentences = freeze(Object.assign(createIdMap(), original(state.sentences), sentences));
     },
     starredLoadSettled(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       state.hasLoadFailed = payload.hasFailed;

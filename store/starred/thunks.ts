@@ -1,7 +1,9 @@
+import intersection from 'lodash/intersection';
 import uniq from 'lodash/uniq';
 
 import { loadDialogueContents } from '@/store/catalogue/thunks';
 import { selectIsAudioAvailable } from '@/store/downloads/selectors';
+import { createIdMap } from '@/store/idMap';
 import { queueLoaded } from '@/store/playback/slice';
 import { startPlayback } from '@/store/playback/thunks';
 import type { AppThunk } from '@/store/types';
@@ -16,13 +18,15 @@ export function loadStarredSentences(): AppThunk<Promise<void>> {
       loadDialogueContents(uniq(stars.map((star) => star.dialogueId))),
     );
     const resolvedStars = stars.filter((star) => contents.has(star.dialogueId));
-    const sentences: ResolvedSentences = {};
+    const sentences: ResolvedSentences = createIdMap();
     for (const { dialogueId, sentenceId } of resolvedStars) {
       sentences[sentenceId] =
         contents.get(dialogueId)?.sentences.find(({ id }) => id === sentenceId) ?? null;
     }
     if (resolvedStars.length > 0) dispatch(starredSentencesLoaded(sentences));
-    dispatch(starredLoadSettled({ hasFailed: resolvedStars.length < stars.length }));
+    // A star whose dialogue left the catalogue during the read is hidden, which is no failure.
+    const failedStars = intersection(stars, selectUnresolvedStars(getState()));
+    dispatch(starredLoadSettled({ hasFailed: failedStars.length > 0 }));
   };
 }
 

@@ -1,11 +1,11 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
-import keyBy from 'lodash/keyBy';
 
+import { createIdMap, indexRows } from '@/store/idMap';
 import { recordsLoaded } from '@/store/persistence/records';
 import type { Star } from '@/types/records';
 
 /** Keyed by sentence id. */
-const initialState: Record<string, Star> = {};
+const initialState = createIdMap<Star>();
 
 export const starsSlice = createSlice({
   name: 'stars',
@@ -20,7 +20,7 @@ export const starsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(recordsLoaded, (_state, { payload: records }) =>
-      freeze(keyBy(records.stars.rows, 'sentenceId')),
+      freeze(indexRows(records.stars.rows, (star) => star.sentenceId)),
     ),
 });
 
