@@ -82,7 +82,7 @@
     - id: s-7201-09
       speaker: Neil
       english: I hope this isn't rude, but do you really believe they come?
-      korean: 실례가 아니었으면 하는데, 정말 오신다고 믿으세요?
+      korean: 실례일지 모르겠지만, 정말 오신다고 믿으세요?
     - id: s-7201-10
       speaker: Father
       english: To tell you the truth, I'm not sure anymore.
@@ -101,7 +101,7 @@
       korean: 가운데 있는 저 종이에는 뭐라고 쓰여 있어요?
     - id: s-7201-13
       speaker: Father
-      english: It says that this place is for my father and mother.
+      english: It says that this is where my father and mother sit.
       korean: 여기가 우리 아버지 어머니 자리라고 쓰여 있지.
     - id: s-7201-14
       speaker: Neil
@@ -141,7 +141,7 @@
           explanation: 말하기 조심스러운 화제를 먼저 입에 올릴 때 써요.
     - id: s-7201-21
       speaker: Neil
-      english: At home, my parents take turns visiting each side for Christmas.
+      english: Back home, my parents take turns visiting each side for Christmas.
       korean: 저희 부모님은 크리스마스에 양가를 번갈아 가세요.
       notes:
         - phrase: take turns
@@ -433,7 +433,7 @@
     - id: s-7206-06
       speaker: Sunwoo
       english: Doesn't it drive you crazy when the lips don't match?
-      korean: 입 모양이 안 맞으면 거슬려 미치겠지 않아?
+      korean: 입 모양이 안 맞으면 너무 거슬리지 않아?
       notes:
         - phrase: drive you crazy
           meaning: 미치도록 거슬리다
@@ -487,7 +487,7 @@
     - id: s-7208-01
       speaker: Shirin
       english: Please tell me you didn't take it.
-      korean: 설마 받은 건 아니지.
+      korean: 설마 받은 건 아니지?
       notes:
         - phrase: Please tell me
           meaning: 제발 ~라고 해 줘
@@ -495,7 +495,7 @@
     - id: s-7208-02
       speaker: Wyatt
       english: I said no once, but he insisted, so here it is.
-      korean: 한 번 사양했는데 계속 권하셔서, 여기 있어.
+      korean: 한 번 사양했는데 계속 권하셔서 이렇게 받아 왔어.
     - id: s-7208-03
       speaker: Shirin
       english: In Iran, we often offer things just to be polite.
@@ -608,7 +608,7 @@
       korean: 이 일을 하신 지 얼마나 되셨어요?
     - id: s-7210-03
       speaker: Diver
-      english: Ever since I was fifteen, and I turned seventy-eight in May.
+      english: Ever since I was fifteen. I turned seventy-eight in May.
       korean: 열다섯 살 때부터 줄곧이요. 5월에 일흔여덟이 됐고요.
     - id: s-7210-04
       speaker: Diver
@@ -770,8 +770,8 @@
           explanation: 당시에는 드물던 생각이나 작품을 칭찬하는 말이에요.
     - id: s-7212-03
       speaker: Eunsook
-      english: Not really, the name just shows which father's family you come from.
-      korean: 그렇진 않아요. 성은 어느 아버지 집안 출신인지를 나타낼 뿐이에요.
+      english: Not really. The name just shows who your father's family is.
+      korean: 그렇진 않아요. 성은 아버지 쪽 집안을 나타낼 뿐이거든요.
 
 - id: d-7213
   level: B1
@@ -879,7 +879,7 @@
           explanation: 여기서 but은 '~을 빼고는'이라는 뜻이라 only와 비슷해져요.
     - id: s-7215-02
       speaker: Jules
-      english: Her voice sounds rough, as if she's got a cold.
+      english: Her voice sounds rough, like she has a cold.
       korean: 목소리가 감기 걸린 것처럼 거칠다.
     - id: s-7215-03
       speaker: Hayoung
@@ -930,7 +930,7 @@
           explanation: 시각 뒤에 sharp를 붙이면 1분도 늦지 않는다는 뜻이에요.
     - id: s-7216-02
       speaker: Luana
-      english: In Brazil, nobody turns up at a party until at least nine.
+      english: In Brazil, nobody shows up at a party until at least nine.
       korean: 브라질에선 적어도 9시 전엔 아무도 파티에 안 나타나.
     - id: s-7216-03
       speaker: Changmin
@@ -1004,7 +1004,7 @@
       korean: 그럼 팔에 '무료 증류주'라고 평생 새길 뻔한 거야?
     - id: s-7218-07
       speaker: Seoyoon
-      english: It was a close call, so let me write it properly for you.
+      english: It was a close call, so let me write it correctly for you.
       korean: 아슬아슬했네. 내가 제대로 써 줄게.
       notes:
         - phrase: a close call
@@ -1133,11 +1133,11 @@
   sentences:
     - id: s-7221-00
       speaker: Connie
-      english: The supermarket has sold out of frozen kimbap again.
+      english: The supermarket is sold out of frozen kimbap again.
       korean: 마트에 냉동 김밥이 또 다 팔렸더라.
     - id: s-7221-01
       speaker: Arjun
-      english: You must be pleased that Korean food has caught on.
+      english: You must be happy that Korean food has caught on.
       korean: 한국 음식이 유행해서 기쁘겠다.
       notes:
         - phrase: caught on
@@ -1232,7 +1232,7 @@
   sentences:
     - id: s-7222-00
       speaker: Rick
-      english: You haven't said a word for twenty minutes, so have I upset you?
+      english: You haven't said a word for twenty minutes. Did I upset you?
       korean: 20분째 한마디도 없으신데, 제가 기분 상하게 했나요?
     - id: s-7222-01
       speaker: Aino
@@ -1248,7 +1248,7 @@
       korean: 핀란드에서는 침묵을 매번 말로 채워야 한다고 느끼지 않아요.
     - id: s-7222-03
       speaker: Rick
-      english: That's a relief, so let's just enjoy the lake.
+      english: That's a relief. Then let's just enjoy the lake.
       korean: 다행이네요. 그럼 그냥 호수나 감상하죠.
 
 - id: d-7223
@@ -1295,7 +1295,7 @@
       korean: 천천히 한 바퀴 돌아 보시고 뭐가 보이는지 말씀해 주세요.
     - id: s-7223-07
       speaker: Paulette
-      english: It looks different from every side, just like the moon changing.
+      english: It looks different from every side, just like the changing moon.
       korean: 보는 쪽마다 달라요. 달이 차고 기우는 것처럼요.
     - id: s-7223-08
       speaker: Paulette
@@ -1370,7 +1370,7 @@
     - id: s-7225-00
       speaker: Yewon
       english: My mom called to ask if I'm pregnant, and we haven't told anyone!
-      korean: 엄마가 임신했냐고 전화하셨어. 아직 아무한테도 말 안 했는데!
+      korean: 엄마가 전화해서 나보고 임신했냐고 물으셨어. 아직 아무한테도 말 안 했는데!
     - id: s-7225-01
       speaker: Colby
       english: I swear I haven't said a thing, so how did she figure it out?
@@ -1455,7 +1455,7 @@
   sentences:
     - id: s-7227-00
       speaker: Dongha
-      english: People in Georgia are so kind that three of them blessed my heart today.
+      english: People in Georgia are so kind. Three of them blessed my heart today.
       korean: 조지아 사람들은 정말 친절해. 오늘만 세 명이 내 마음을 축복해 줬어.
     - id: s-7227-01
       speaker: Savannah
@@ -1632,5 +1632,5 @@
       korean: 어머니도 사과 소스를 곁들이세요?
     - id: s-7230-08
       speaker: Hansol
-      english: No, with soy sauce, so I'll mix some for you to try.
+      english: No, with soy sauce. I'll make a dip for you to try.
       korean: 아니요, 간장이요. 맛보시게 제가 양념장을 만들어 드릴게요.

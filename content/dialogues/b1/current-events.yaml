@@ -53,7 +53,7 @@
           explanation: 갈 때와 올 때 각각 그만큼 든다는 뜻으로 시간이나 요금 뒤에 붙여요.
     - id: s-6801-05
       speaker: Parent
-      english: And I was so pleased when my house went up in value.
+      english: And I was so happy when my house went up in value.
       korean: 저는 집값 올랐다고 좋아만 했는데요.
     - id: s-6801-06
       speaker: Principal
@@ -96,7 +96,7 @@
       korean: 이번 달에만 그런 신고가 열 건 넘게 들어왔어요.
     - id: s-6802-03
       speaker: Warren
-      english: I don't understand, because it sounded exactly like her.
+      english: I don't understand. It sounded exactly like her.
       korean: 이해가 안 돼요. 딸 목소리랑 똑같았거든요.
     - id: s-6802-04
       speaker: Officer
@@ -596,7 +596,7 @@
     - id: s-6811-02
       speaker: Inspector
       english: Then how come yours is the only green lawn on the street?
-      korean: 그런데 어째서 이 길에서 댁 잔디만 파랗죠?
+      korean: 그런데 어째서 이 골목에서 선생님 댁 잔디만 파랗죠?
       notes:
         - phrase: how come
           meaning: 어째서
@@ -682,7 +682,7 @@
           explanation: 그날 영업을 마치는 close와 달리 운영 자체를 멈추게 한다는 느낌이에요.
     - id: s-6812-08
       speaker: Farmer
-      english: Go and see ours, and ask the workers when I'm not around.
+      english: Go see ours, and ask the workers when I'm not around.
       korean: 저희 숙소에 가 보시고, 저 없을 때 직원들한테 물어보세요.
 
 - id: d-6813
@@ -732,7 +732,7 @@
           explanation: 제안이나 지원자를 받지 않을 때도 써요. reject보다 일상적인 말이에요.
     - id: s-6814-02
       speaker: Vendor
-      english: Tons of good food goes to waste just because of its shape.
+      english: So much good food goes to waste just because of its shape.
       korean: 멀쩡한 먹거리가 모양 때문에 엄청나게 버려져요.
       notes:
         - phrase: goes to waste
@@ -978,7 +978,7 @@
           explanation: 선거를 달리기에 빗댄 말이라 선거전도 race라고 해요.
     - id: s-6820-01
       speaker: Voter
-      english: You're wasting your time, because I haven't voted in twelve years.
+      english: You're wasting your time. I haven't voted in twelve years.
       korean: 시간 낭비하시는 거예요. 저 12년째 투표 안 했거든요.
     - id: s-6820-02
       speaker: Candidate
@@ -1155,8 +1155,8 @@
   sentences:
     - id: s-6823-00
       speaker: Sofia
-      english: Don't eat that, because the news says it's been recalled!
-      korean: 그거 먹지 마, 뉴스에서 회수 조치됐대!
+      english: Don't eat that peanut butter! The news says it's been recalled.
+      korean: 그 땅콩버터 먹지 마! 뉴스 보니까 회수 조치됐대.
       notes:
         - phrase: recalled
           meaning: 회수 조치된
@@ -1241,7 +1241,7 @@
   sentences:
     - id: s-6825-00
       speaker: Donor
-      english: I saw the earthquake on TV, so I've brought some old coats.
+      english: I saw the earthquake on TV, so I brought some old coats.
       korean: TV에서 지진 소식을 보고 헌 외투를 좀 가져왔어요.
     - id: s-6825-01
       speaker: Volunteer
@@ -1281,7 +1281,7 @@
           explanation: 상대의 말이 이치에 맞는다고 인정하는 맞장구예요.
     - id: s-6825-07
       speaker: Volunteer
-      english: Twenty dollars buys two blankets from a shop near the area.
+      english: Twenty dollars buys two blankets from a store near the area.
       korean: 20달러면 피해 지역 근처 가게에서 담요 두 장을 사요.
     - id: s-6825-08
       speaker: Donor
@@ -1521,7 +1521,7 @@
           explanation: 가능한지 모르는 일을 물을 때 뒤에 동사 원형을 붙여요.
     - id: s-6829-08
       speaker: Bridget
-      english: It's in the settings, so hand it over and I'll show you.
+      english: It's in the settings. Hand it over, and I'll show you.
       korean: 설정에 있어. 줘 봐, 알려 줄게.
 
 - id: d-6830
@@ -1553,7 +1553,7 @@
     - id: s-6830-04
       speaker: Protester
       english: We wrote polite letters for fifteen years, and nobody noticed.
-      korean: 15년 동안 정중하게 편지를 썼는데 아무도 몰랐어요.
+      korean: 15년 동안 정중하게 편지를 썼는데 아무도 관심이 없었어요.
     - id: s-6830-05
       speaker: Commuter
       english: I get paid by the hour, so this really costs me.

@@ -208,7 +208,7 @@
           explanation: 조건을 딱 하나 걸고 허락할 때 대답 첫머리에 써요.
     - id: s-4802-06
       speaker: Noor
-      english: How long would I have to talk for?
+      english: How long would I have to talk?
       korean: 얼마 동안 말해야 하는데?
     - id: s-4802-07
       speaker: Isaac
@@ -739,7 +739,7 @@
     - id: s-4812-00
       speaker: Wes
       english: Good morning, or I guess it's good night for you.
-      korean: 좋은 아침. 아, 자기한테는 밤이겠구나.
+      korean: 좋은 아침. 아, 거긴 밤이겠구나.
     - id: s-4812-01
       speaker: Chaewon
       english: I'm so tired of doing math every time I call you.
@@ -1210,7 +1210,7 @@
     - id: s-4821-02
       speaker: Sharon
       english: But isn't that the one he asked for?
-      korean: 그거 자기가 달라고 한 컵 아니야?
+      korean: 그거 쟤가 달라고 한 컵 아니야?
     - id: s-4821-03
       speaker: Emilio
       english: It is, and pointing that out only made things worse.
@@ -1268,7 +1268,7 @@
       korean: 우리 둘이서만? 너무 소박해 보이지 않을까?
     - id: s-4822-08
       speaker: Farah
-      english: Trust me, she still keeps a shell from that day.
+      english: Trust me, she still has a shell from that day.
       korean: 내 말 믿어. 언니 그날 주운 조개껍데기 아직도 갖고 있어.
       notes:
         - phrase: Trust me

@@ -92,7 +92,7 @@
       korean: 바로 여기, 우체통이랑 저 나무 사이에 있었어.
     - id: s-3202-02
       speaker: Yuna
-      english: Somebody's stolen it! We have to call the police.
+      english: Somebody stole it! We have to call the police.
       korean: 누가 훔쳐 갔어! 경찰에 신고해야 해.
     - id: s-3202-03
       speaker: Carlos
@@ -272,7 +272,7 @@
     - id: s-3203-00
       speaker: Priscilla
       english: Sorry to bother you, but my car won't start.
-      korean: 귀찮게 해서 죄송한데 제 차가 시동이 안 걸려요.
+      korean: 실례지만 제 차가 시동이 안 걸려요.
     - id: s-3203-01
       speaker: Man
       english: Does it make any sound when you turn the key?
@@ -335,7 +335,7 @@
     - id: s-3204-01
       speaker: Sungho
       english: We've probably been sitting in the same traffic for years.
-      korean: 아마 몇 년째 같은 정체 속에 앉아 있었겠네요.
+      korean: 몇 년째 같은 길에서 차가 막혀 고생했겠네요.
     - id: s-3204-02
       speaker: Anita
       english: Have you ever thought about carpooling to work?
@@ -586,7 +586,7 @@
       korean: 그럼요, 근데 먼저 앱에서 경유지를 추가하셔야 해요.
     - id: s-3208-02
       speaker: Omar
-      english: I've just added it. I'll be in and out in two minutes.
+      english: I just added it. I'll be in and out in two minutes.
       korean: 방금 추가했어요. 2분이면 들어갔다 나와요.
     - id: s-3208-03
       speaker: Driver
@@ -633,7 +633,7 @@
       korean: 그렇군요. 요금이 좀 걱정돼서 그랬어요.
     - id: s-3209-06
       speaker: Driver
-      english: This way should be about thirty dollars, but you can choose.
+      english: This way should be about thirty dollars, but it's up to you.
       korean: 이 길로는 30달러쯤 나올 텐데 손님이 고르셔도 돼요.
     - id: s-3209-07
       speaker: Minjung
@@ -688,7 +688,7 @@
       korean: 땀범벅으로 도착하지 않으려면 어떻게 해?
       notes:
         - phrase: avoid showing up
-          meaning: 나타나지 않도록 하다
+          meaning: (~한 채로) 도착하는 것을 피하다
           explanation: avoid 뒤에는 to부정사가 아니라 ing형이 와요.
     - id: s-3210-07
       speaker: Rina
@@ -778,7 +778,7 @@
           explanation: 예외가 되는 경우 하나만 짚어서 답할 때 써요.
     - id: s-3212-05
       speaker: Taesik
-      english: The thing is, I've just moved, so it might go to my old address.
+      english: The thing is, I just moved, so it might go to my old address.
       korean: 그런데 제가 막 이사해서 예전 주소로 갈지도 몰라요.
     - id: s-3212-06
       speaker: Agent
@@ -979,7 +979,7 @@
     - id: s-3216-00
       speaker: Dev
       english: This scooter suddenly slowed down, even though the battery's full.
-      korean: 배터리가 가득한데도 이 킥보드가 갑자기 느려졌어.
+      korean: 배터리가 꽉 차 있는데도 이 킥보드가 갑자기 느려졌어.
       notes:
         - phrase: scooter
           meaning: 킥보드
@@ -1226,8 +1226,8 @@
       korean: 전화하실 때 그 얘기를 하세요, 첫 벌금은 깎아 주는 경우가 많거든요.
     - id: s-3220-08
       speaker: Jonah
-      english: Okay. I'll get off at the next stop and tap properly.
-      korean: 알겠어요. 다음 역에 내려서 제대로 찍을게요.
+      english: Okay. I'll get off at the next stop and tap my card.
+      korean: 알겠어요. 다음 역에 내려서 카드를 찍을게요.
 
 - id: d-3221
   level: B1
@@ -1400,7 +1400,7 @@
 - id: d-3225
   level: B1
   topic: Getting Around
-  title: Offering an arm at the crossing
+  title: Offering an arm at the crosswalk
   voices: { Jisoo: female, Martin: male }
   sentences:
     - id: s-3225-00

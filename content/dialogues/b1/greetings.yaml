@@ -66,7 +66,7 @@
     - id: s-1201-01
       speaker: Imogen
       english: Hello to you, too. Only good things, I hope.
-      korean: 그래, 나도 반가워. 좋은 얘기만 했기를 바라.
+      korean: 그래, 나도 반가워. 좋은 얘기만 했겠지?
 
 - id: d-1202
   level: B1
@@ -133,7 +133,7 @@
     - id: s-1202-09
       speaker: Pete
       english: It turns out it's much nicer on the other side of the desk.
-      korean: 알고 보니 교탁 반대편은 훨씬 좋더라고.
+      korean: 막상 교탁 앞에 서 보니까 훨씬 좋더라고.
     - id: s-1202-10
       speaker: Shauna
       english: Are you still in touch with anyone from our class?
@@ -172,7 +172,7 @@
     - id: s-1203-00
       speaker: Daniel
       english: Mrs. Adler, I'm so sorry for your loss.
-      korean: 애들러 여사님, 삼가 고인의 명복을 빕니다.
+      korean: 사모님, 삼가 고인의 명복을 빕니다.
       notes:
         - phrase: sorry for your loss
           meaning: 삼가 조의를 표합니다
@@ -192,7 +192,7 @@
     - id: s-1203-04
       speaker: Mrs. Adler
       english: So you're the reason he started asking for two sandwiches.
-      korean: 그이가 샌드위치를 두 개씩 싸 달라고 한 게 댁 때문이었군요.
+      korean: 그이가 샌드위치를 두 개씩 싸 달라더니 바로 이분 몫이었군요.
     - id: s-1203-05
       speaker: Daniel
       english: He told me you always packed too much by accident.
@@ -337,7 +337,7 @@
     - id: s-1206-06
       speaker: Jaewon
       english: I will. I'm looking forward to working with all of you.
-      korean: 그러겠습니다. 여러분과 함께 일하게 되어 기대됩니다.
+      korean: 그러겠습니다. 앞으로 잘 부탁드립니다.
       notes:
         - phrase: looking forward to
           meaning: ~을 기대하는
@@ -449,7 +449,7 @@
       korean: 라라, 안녕. 한 3년 됐나?
     - id: s-1209-02
       speaker: Lara
-      english: About that. You look well. Are you still at the newspaper?
+      english: About that. You look good. Are you still at the newspaper?
       korean: 그쯤 됐지. 좋아 보인다. 아직 신문사 다녀?
     - id: s-1209-03
       speaker: Simon
@@ -566,7 +566,7 @@
   sentences:
     - id: s-1212-00
       speaker: Neville
-      english: Good morning, Donna. Lovely weather for gardening, isn't it?
+      english: Good morning, Donna. Beautiful day for gardening, isn't it?
       korean: 안녕하세요, 도나. 정원 일 하기 좋은 날씨죠?
     - id: s-1212-01
       speaker: Dara
@@ -838,7 +838,7 @@
     - id: s-1217-04
       speaker: Junseo
       english: We thought so, which is why there's nothing scheduled until tomorrow.
-      korean: 그러실 것 같아서 내일까지는 일정을 잡지 않았습니다.
+      korean: 그러실 것 같아서 오늘은 일정을 잡지 않았습니다.
     - id: s-1217-05
       speaker: Ms. Brandt
       english: I appreciate that. And please, call me Katrin.
@@ -865,7 +865,7 @@
     - id: s-1218-00
       speaker: Rafael
       english: Hey, I've been thinking about you. Are congratulations in order?
-      korean: 안녕, 네 생각 하고 있었어. 축하해도 되는 거야?
+      korean: 안녕, 어떻게 됐나 궁금했어. 축하해도 되는 거야?
       notes:
         - phrase: in order
           meaning: (~하는 것이) 마땅한
@@ -1041,7 +1041,7 @@
     - id: s-1222-00
       speaker: Rival
       english: Congratulations. You beat me fair and square today.
-      korean: 축하해요. 오늘은 정정당당하게 저를 이기셨어요.
+      korean: 축하해요. 오늘은 제가 깨끗하게 졌네요.
       notes:
         - phrase: fair and square
           meaning: 정정당당하게
@@ -1465,11 +1465,11 @@
     - id: s-1230-01
       speaker: Dr. Webb
       english: Oh, come in. I've been looking forward to meeting you.
-      korean: 아, 들어와요. 만나기를 기다리고 있었어요.
+      korean: 아, 들어와요. 안 그래도 만나 보고 싶었어요.
     - id: s-1230-02
       speaker: Dr. Webb
-      english: One small tip is that we don't usually call people Teacher here.
-      korean: 작은 팁 하나 주자면, 여기서는 보통 사람을 티처라고 부르지 않아요.
+      english: Just so you know, we don't usually call people Teacher here.
+      korean: 참고로 여기서는 보통 '티처'를 호칭으로 쓰지 않아요.
     - id: s-1230-03
       speaker: Chanho
       english: I didn't realize that. How should I address you?
@@ -1480,10 +1480,10 @@
           explanation: address에는 주소 말고도 어떤 호칭을 쓴다는 뜻이 있어요.
     - id: s-1230-04
       speaker: Dr. Webb
-      english: In this lab, we're all on a first name basis.
+      english: In this lab, we're all on a first-name basis.
       korean: 이 연구실에서는 다들 서로 이름을 불러요.
       notes:
-        - phrase: on a first name basis
+        - phrase: on a first-name basis
           meaning: 서로 이름을 부르는 사이인
           explanation: 직함 없이 부를 만큼 격의 없는 관계라는 뜻이에요.
     - id: s-1230-05
@@ -1519,7 +1519,7 @@
           explanation: 될까 싶던 일을 성공시켰을 때 써요.
     - id: s-1231-01
       speaker: Nomi
-      english: I'm so glad you could come. We only finished painting at midnight.
+      english: I'm so glad you could come. We didn't finish painting until midnight.
       korean: 와 줘서 정말 기뻐. 페인트칠을 자정에야 끝냈어.
     - id: s-1231-02
       speaker: Ezra
@@ -1528,7 +1528,7 @@
     - id: s-1231-03
       speaker: Nomi
       english: I'll need it. I keep worrying that nobody will come.
-      korean: 꼭 필요할 거야. 아무도 안 올까 봐 자꾸 걱정돼.
+      korean: 행운이 꼭 필요해. 아무도 안 올까 봐 자꾸 걱정돼.
     - id: s-1231-04
       speaker: Ezra
       english: There are six people looking in the window right now.
@@ -1622,7 +1622,7 @@
     - id: s-1233-02
       speaker: Nolan
       english: That's a good sign. Let her know she's in my thoughts.
-      korean: 좋은 징조네. 내가 마음 쓰고 있다고 전해 드려.
+      korean: 좋은 징조네. 얼른 나으시길 바란다고 전해 드려.
       notes:
         - phrase: in my thoughts
           meaning: 마음으로 함께하는
@@ -1716,7 +1716,7 @@
     - id: s-1235-04
       speaker: Lupe
       english: But it is a big deal. How long have you been waiting?
-      korean: 하지만 큰일 맞잖아요. 얼마나 기다리셨어요?
+      korean: 그래도 대단한 일이잖아요. 얼마나 기다리셨어요?
     - id: s-1235-05
       speaker: Mr. Seo
       english: Fourteen years. I got a little emotional when they called my name.
@@ -1781,8 +1781,8 @@
           explanation: 맑은 하늘의 벼락처럼 예고가 전혀 없었다는 뜻이에요.
     - id: s-1237-01
       speaker: Coach
-      english: Tamar! What a nice surprise. To what do I owe the pleasure?
-      korean: 타마르! 이렇게 반가울 수가. 어쩐 일로 전화를 다 했니?
+      english: Tamar! What a nice surprise. What made you think of me?
+      korean: 타마르! 이렇게 반가울 수가. 어쩐 일로 내 생각을 다 했니?
     - id: s-1237-02
       speaker: Tamar
       english: I ran my first marathon today, and you came to mind.
@@ -1801,7 +1801,7 @@
       korean: 20마일 지점에서 계속 가라고 외치시는 소리가 들리는 것 같았어요.
     - id: s-1237-05
       speaker: Tamar
-      english: I realized I'd never properly thanked you for not giving up on me.
+      english: I realized I'd never really thanked you for not giving up on me.
       korean: 저를 포기하지 않으신 데 제대로 감사드린 적이 없더라고요.
       notes:
         - phrase: giving up on

@@ -27,7 +27,7 @@
     - id: s-3600-04
       speaker: Doctor
       english: And without them, you'll get better in about seven days.
-      korean: 안 드시면 7일쯤 만에 나으실 거예요.
+      korean: 안 드셔도 7일 정도면 나으실 거예요.
     - id: s-3600-05
       speaker: Grant
       english: So I just have to wait it out?
@@ -527,7 +527,7 @@
       korean: 아들이 크레용으로 담배 피우는 흉내를 내는 걸 봤어요.
     - id: s-3607-15
       speaker: Doctor
-      english: That's a strong reason. Shall we set a date?
+      english: That's a strong reason. Should we set a date?
       korean: 확실한 이유네요. 날짜를 정해 볼까요?
     - id: s-3607-16
       speaker: Sheila
@@ -1166,7 +1166,7 @@
       korean: 그럼 결국 뭐가 효과 있었어?
     - id: s-3620-06
       speaker: Simone
-      english: I ate normal meals and cut down on late night snacks.
+      english: I ate normal meals and cut down on late-night snacks.
       korean: 밥은 평소대로 먹고 야식을 줄였지.
     - id: s-3620-07
       speaker: Dale
@@ -1528,7 +1528,7 @@
     - id: s-3627-04
       speaker: Anton
       english: Not really, and my neighbor's learning to play the drums.
-      korean: 별로요. 게다가 옆집 사람이 드럼을 배우고 있어요.
+      korean: 그렇진 않아요. 게다가 옆집 사람이 드럼을 배우고 있어요.
     - id: s-3627-05
       speaker: Gloria
       english: Get some blackout curtains and a good pair of earplugs.
@@ -1606,7 +1606,7 @@
     - id: s-3629-03
       speaker: Clerk
       english: With your plan, the visit won't be covered without it.
-      korean: 가입하신 보험은 그게 없으면 진료비 적용이 안 돼요.
+      korean: 가입하신 보험은 그게 없으면 진료비가 보장되지 않아요.
       notes:
         - phrase: be covered
           meaning: 보험 적용이 되다

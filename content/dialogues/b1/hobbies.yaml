@@ -42,7 +42,7 @@
           explanation: tell이 apart와 만나면 '말하다'가 아니라 닮은 것을 가려낸다는 뜻이 돼요.
     - id: s-5200-06
       speaker: Harriet
-      english: This is the third month that this has happened.
+      english: This has happened three months in a row now.
       korean: 이런 일이 벌써 석 달째예요.
     - id: s-5200-07
       speaker: Harriet
@@ -173,7 +173,7 @@
     - id: s-5202-02
       speaker: Bernard
       english: I've kept it alive for six years, and all my bread depends on it.
-      korean: 6년째 살려 온 거야. 내 빵은 전부 여기에 달렸어.
+      korean: 6년째 키워 온 거야. 내 빵은 전부 여기에 달렸어.
     - id: s-5202-03
       speaker: Lacey
       english: That's a lot of pressure. What exactly do I have to do?
@@ -211,7 +211,7 @@
   sentences:
     - id: s-5203-00
       speaker: Marge
-      english: Another package has arrived for you, and this one's enormous.
+      english: Another package came for you, and this one's enormous.
       korean: 자기 택배 또 왔어. 이번 건 엄청 크네.
     - id: s-5203-01
       speaker: Desmond
@@ -431,7 +431,7 @@
   sentences:
     - id: s-5207-00
       speaker: Sal
-      english: I've just noticed a hole about twenty rows back in this sweater.
+      english: I just noticed a hole about twenty rows back in this sweater.
       korean: 이 스웨터 스무 단쯤 전에 구멍 난 걸 방금 봤어요.
     - id: s-5207-01
       speaker: Odette
@@ -644,8 +644,8 @@
           explanation: 치과에서 듣는 '아 하세요'에 해당하는 말이에요.
     - id: s-5210-06
       speaker: Selena
-      english: I didn't like it at first, but it's growing on me.
-      korean: 처음엔 별로였는데 점점 마음에 든다.
+      english: That's terrible, but it's already growing on me.
+      korean: 진짜 별로인데 벌써 슬슬 마음에 든다.
       notes:
         - phrase: growing on me
           meaning: 점점 좋아지는
@@ -1177,7 +1177,7 @@
     - id: s-5222-05
       speaker: Clyde
       english: It took three months, and she'd been missing it for twenty years.
-      korean: 석 달 걸렸어요. 그분은 그걸 20년 동안 잃어버린 채였고요.
+      korean: 석 달 걸렸어요. 그분이 20년 전에 잃어버린 반지였어요.
     - id: s-5222-06
       speaker: Tourist
       english: I can see why you don't mind the bottle caps.
@@ -1399,8 +1399,8 @@
           explanation: 제안에 응할 의향이나 기운이 있는지 말할 때 써요.
     - id: s-5227-07
       speaker: Lorna
-      english: I'll come, but I'm leaving if they're ten points behind.
-      korean: 갈게. 근데 10점 차로 지면 난 나올 거야.
+      english: I'll come, but I'm leaving if they're down by ten.
+      korean: 갈게. 근데 10점 차로 지고 있으면 난 나올 거야.
 
 - id: d-5228
   level: B1
@@ -1578,8 +1578,8 @@
       korean: 처음 타시는 걸 알아채고 떠보는 거예요.
     - id: s-5232-02
       speaker: Bettina
-      english: I don't want to pull too hard in case I hurt him.
-      korean: 아프게 할까 봐 너무 세게 당기고 싶지 않아요.
+      english: I'm only pulling gently in case it hurts him.
+      korean: 말이 아플까 봐 살살만 당기고 있어요.
       notes:
         - phrase: in case
           meaning: ~할까 봐

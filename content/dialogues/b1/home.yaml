@@ -112,7 +112,7 @@
           explanation: 알람을 못 듣고 계속 잤을 때도 이 표현을 써요.
     - id: s-4002-06
       speaker: Corinne
-      english: Would you call yourself a tidy person?
+      english: Would you call yourself a neat person?
       korean: 본인이 깔끔한 편이라고 생각하세요?
     - id: s-4002-07
       speaker: Sangho
@@ -646,7 +646,7 @@
   sentences:
     - id: s-4012-00
       speaker: Ethan
-      english: Have you got a minute to talk about Kevin?
+      english: Do you have a minute to talk about Kevin?
       korean: 케빈 얘기 좀 하게 잠깐 시간 돼?
     - id: s-4012-01
       speaker: Marisa
@@ -942,11 +942,11 @@
     - id: s-4017-06
       speaker: Jonah
       english: Is there anything I can say to change your mind?
-      korean: 생각을 바꾸시도록 제가 더 드릴 수 있는 말씀이 있을까요?
+      korean: 어떻게 말씀드려도 생각이 안 바뀌실까요?
     - id: s-4017-07
       speaker: Landlady
       english: No, but my building on Oak Street does allow pets.
-      korean: 아니요, 하지만 오크가에 있는 제 건물은 반려동물을 허용해요.
+      korean: 네, 하지만 오크가에 있는 제 건물은 반려동물을 허용해요.
       notes:
         - phrase: does allow
           meaning: 허용하기는 한다
@@ -1334,7 +1334,7 @@
     - id: s-4025-07
       speaker: Rochelle
       english: I spent three summers helping my aunt fix up old houses.
-      korean: 세 해 여름 동안 이모가 낡은 집 고치는 걸 도왔거든.
+      korean: 3년 동안 여름마다 이모가 낡은 집 고치는 걸 도왔거든.
     - id: s-4025-08
       speaker: Ned
       english: Then you mark the spots, and I'll hold the ladder.

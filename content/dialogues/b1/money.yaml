@@ -345,7 +345,7 @@
     - id: s-5606-05
       speaker: Imogen
       english: It helps me sleep at night, and that's its job.
-      korean: 그 덕에 내가 밤에 편히 자. 그게 그 돈이 하는 일이야.
+      korean: 그 덕에 내가 밤에 편히 자. 그러라고 있는 돈이야.
     - id: s-5606-06
       speaker: Rhys
       english: What if I promised to put it back by Christmas?
@@ -398,7 +398,7 @@
   sentences:
     - id: s-5608-00
       speaker: Gil
-      english: I've just sent four hundred dollars to a complete stranger by mistake.
+      english: I just sent four hundred dollars to a complete stranger by mistake.
       korean: 방금 실수로 전혀 모르는 사람한테 400달러를 보냈어요.
       notes:
         - phrase: by mistake
@@ -772,7 +772,7 @@
     - id: s-5615-02
       speaker: Terrence
       english: She's right. You and I had steaks and all of the wine.
-      korean: 맞는 말이야. 너랑 나는 스테이크에 와인까지 다 마셨잖아.
+      korean: 맞는 말이야. 너랑 나는 스테이크도 먹고 와인도 둘이 다 마셨잖아.
     - id: s-5615-03
       speaker: Gus
       english: We've always done it this way, and it evens out over time.
@@ -1406,7 +1406,7 @@
   sentences:
     - id: s-5628-00
       speaker: Kelsey
-      english: Our grandfather left us these coins, and we'd like to have them valued.
+      english: Our grandfather left us these coins, and we'd like to find out what they're worth.
       korean: 할아버지가 이 동전들을 남겨 주셨는데 감정을 받아 보고 싶어요.
       notes:
         - phrase: left us
@@ -1543,7 +1543,7 @@
       korean: 지폐는 다시 바꿔 드릴 수 있는데 외국 동전은 받지 않아요.
     - id: s-5631-02
       speaker: Whitney
-      english: Then I'll just change the bills and give the coins to my nephew.
+      english: Then I'll just exchange the bills and give the coins to my nephew.
       korean: 그럼 지폐만 바꾸고 동전은 조카한테 줄게요.
 
 - id: d-5632

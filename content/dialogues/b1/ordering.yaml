@@ -26,7 +26,7 @@
           explanation: 주문이나 차량이 처리되지 못하고 쌓여 있을 때 써요.
     - id: s-1600-03
       speaker: Tessa
-      english: I understand, but the couple who came after us are having dessert.
+      english: I understand, but the couple who came after us is having dessert.
       korean: 이해는 하는데, 저희보다 늦게 온 커플은 디저트를 먹고 있어요.
     - id: s-1600-04
       speaker: Server
@@ -288,12 +288,12 @@
       korean: 그 규모면 도시락이나 따뜻한 뷔페가 가능해요.
     - id: s-1606-04
       speaker: Yvonne
-      english: We only have a forty minute break, so boxes might be easier.
+      english: We only have a forty-minute break, so boxes might be easier.
       korean: 쉬는 시간이 40분뿐이라 도시락이 더 편하겠네요.
     - id: s-1606-05
       speaker: Caterer
       english: Does anyone have any dietary restrictions I should know about?
-      korean: 제가 알아 둬야 할, 못 드시는 음식이 있는 분이 계신가요?
+      korean: 혹시 못 드시는 음식이 있는 분이 계신가요?
       notes:
         - phrase: dietary restrictions
           meaning: 식단 제한
@@ -332,7 +332,7 @@
       korean: 예산 안이네요. 최종 인원은 언제까지 알려 드려야 해요?
     - id: s-1606-13
       speaker: Caterer
-      english: By Tuesday noon at the latest, so we can shop.
+      english: By noon on Tuesday at the latest, so we can shop.
       korean: 장을 봐야 하니까 늦어도 화요일 정오까지요.
       notes:
         - phrase: at the latest
@@ -414,7 +414,7 @@
           explanation: 그날 시세에 따라 달라지는 값이에요. 메뉴판에 MP로 줄여 쓰기도 해요.
     - id: s-1608-01
       speaker: Server
-      english: Today it's ninety five dollars for a whole one.
+      english: Today it's ninety-five dollars for a whole one.
       korean: 오늘은 한 마리에 95달러입니다.
     - id: s-1608-02
       speaker: Elsa
@@ -791,7 +791,7 @@
     - id: s-1616-00
       speaker: Bartender
       english: That's eight dollars. Do you want to start a tab?
-      korean: 8달러예요. 탭 열어 드릴까요?
+      korean: 8달러예요. 탭으로 달아 드릴까요?
       notes:
         - phrase: start a tab
           meaning: 나중에 한꺼번에 계산하다
@@ -845,7 +845,7 @@
           explanation: 과일, 채소, 해산물에 써요. 철이 지나면 out of season이에요.
     - id: s-1617-04
       speaker: Allison
-      english: Isn't that a really strong tasting fish?
+      english: Isn't that a really strong-tasting fish?
       korean: 그거 맛이 아주 강한 생선 아니에요?
     - id: s-1617-05
       speaker: Chef
@@ -857,7 +857,7 @@
       korean: 와. 이 맛을 여태 모르고 살았다니.
     - id: s-1617-07
       speaker: Chef
-      english: Shall I keep going until you tell me to stop?
+      english: Should I keep going until you tell me to stop?
       korean: 그만이라고 하실 때까지 계속 드릴까요?
     - id: s-1617-08
       speaker: Allison
@@ -1246,7 +1246,7 @@
     - id: s-1625-01
       speaker: Ivy
       english: No, thanks. I have a drawer at home that's full of them.
-      korean: 아니요, 괜찮아요. 집에 그걸로 꽉 찬 서랍이 있어요.
+      korean: 아니요, 괜찮아요. 집에 한 서랍 가득 있거든요.
     - id: s-1625-02
       speaker: Ivy
       english: But I'll take as much hot sauce as you can spare.
@@ -1355,7 +1355,7 @@
           explanation: 나만 끼지 못한 기분이 들 때 써요.
     - id: s-1627-07
       speaker: Bartender
-      english: Yours will be the best looking drink at the table.
+      english: Yours will be the best-looking drink at the table.
       korean: 테이블에서 손님 잔이 제일 근사할 거예요.
 
 - id: d-1628

@@ -506,7 +506,7 @@
     - id: s-4409-02
       speaker: Rashid
       english: It's in the last paragraph. I was saving it for the end.
-      korean: 마지막 문단에 있어요. 끝을 위해 아껴 뒀거든요.
+      korean: 마지막 문단에 있어요. 끝에 쓰려고 아껴 뒀거든요.
     - id: s-4409-03
       speaker: Tutor
       english: Professors here usually expect to see it in the introduction.
@@ -677,7 +677,7 @@
   sentences:
     - id: s-4413-00
       speaker: Paolo
-      english: I've just realized that your exam is at the same time as my chemistry final.
+      english: I just realized that your exam is at the same time as my chemistry final.
       korean: 교수님 시험이 화학 기말고사와 같은 시간이라는 걸 방금 알았습니다.
     - id: s-4413-01
       speaker: Dr. Singh
@@ -822,7 +822,7 @@
       korean: 그럼 두 번째 문장부터 쓰고 첫 문장은 나중에 써.
     - id: s-4416-03
       speaker: Ivan
-      english: That might actually work. I'll try it as soon as I've done the fridge.
+      english: That might actually work. I'll try it as soon as I finish the fridge.
       korean: 그거 정말 통할지도 모르겠다. 냉장고만 닦고 바로 해 볼게.
 
 - id: d-4417
@@ -1062,10 +1062,10 @@
     - id: s-4421-00
       speaker: Principal
       english: Mr. Ruiz, your daughter's fine, but there was a problem at school today.
-      korean: 루이스 씨, 따님은 무사한데 오늘 학교에서 문제가 좀 있었어요.
+      korean: 소피아 아버님, 따님은 무사한데 오늘 학교에서 문제가 좀 있었어요.
     - id: s-4421-01
       speaker: Mr. Ruiz
-      english: That doesn't sound like Sofia. What has she done?
+      english: That doesn't sound like Sofia. What did she do?
       korean: 소피아답지 않네요. 무슨 일을 했나요?
       notes:
         - phrase: doesn't sound like
@@ -1250,7 +1250,7 @@
       notes:
         - phrase: torn between
           meaning: 둘 사이에서 갈등하는
-          explanation: 양쪽 다 끌려서 마음이 찢어질 듯 못 정할 때 써요.
+          explanation: 양쪽 다 끌려서 하나를 못 정할 때 써요. torn은 tear(찢다)의 과거분사예요.
     - id: s-4425-01
       speaker: Advisor
       english: What are you hoping to get out of the semester?
@@ -1383,7 +1383,7 @@
     - id: s-4428-01
       speaker: Asha
       english: Close the book, and try explaining it to me in your own words.
-      korean: 책 덮고 네 말로 나한테 설명해 봐.
+      korean: 책 덮고 네가 이해한 대로 나한테 설명해 봐.
       notes:
         - phrase: in your own words
           meaning: 자기 말로 풀어서

@@ -592,7 +592,7 @@
   sentences:
     - id: s-2010-00
       speaker: Idris
-      english: I've signed up for a half marathon, and I need proper shoes.
+      english: I've signed up for a half marathon, and I need real running shoes.
       korean: 하프 마라톤을 신청해서 제대로 된 운동화가 필요해요.
       notes:
         - phrase: signed up for
@@ -657,7 +657,7 @@
     - id: s-2010-12
       speaker: Idris
       english: Do they come in anything more exciting than gray?
-      korean: 회색보다 좀 더 신나는 색은 없어요?
+      korean: 회색보다 좀 더 산뜻한 색은 없어요?
     - id: s-2010-13
       speaker: Clerk
       english: Not in your size, unless you can wait two weeks.
@@ -1418,7 +1418,7 @@
     - id: s-2025-07
       speaker: Owner
       english: Then buy a few postcards, and we'll call it even.
-      korean: 그럼 엽서나 몇 장 사시고 그걸로 된 걸로 하죠.
+      korean: 그럼 엽서나 몇 장 사 주시고 없던 일로 하죠.
       notes:
         - phrase: call it even
           meaning: 서로 빚이 없는 걸로 치다

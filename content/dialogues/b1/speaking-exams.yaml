@@ -15,7 +15,7 @@
     - id: s-6400-02
       speaker: Jimin
       english: I grew up on a steep hill, so I'd never had one.
-      korean: 가파른 언덕에서 자라서 자전거를 가져 본 적이 없었습니다.
+      korean: 가파른 언덕 동네에서 자라서 자전거를 가져 본 적이 없었습니다.
     - id: s-6400-03
       speaker: Jimin
       english: I was so embarrassed that I only practiced after dark.
@@ -536,7 +536,7 @@
       korean: 선택지를 함께 논의한 다음 가장 좋은 것을 고르세요.
     - id: s-6410-02
       speaker: Sujin
-      english: Would you like to start, or shall I?
+      english: Would you like to start, or should I?
       korean: 먼저 하시겠어요, 아니면 제가 할까요?
     - id: s-6410-03
       speaker: Rafael
@@ -639,8 +639,8 @@
       korean: 올해 산 것 중에 제일 잘 산 게 뭐예요?
     - id: s-6411-04
       speaker: Bitna
-      english: Well, that's a tough one, now that you mention it.
-      korean: 음, 듣고 보니 그거 어려운 질문이네요.
+      english: Well, that's a tough one. Let me think for a second.
+      korean: 음, 그거 어려운 질문이네요. 잠깐 생각해 볼게요.
       notes:
         - phrase: that's a tough one
           meaning: 그거 어렵네요
@@ -714,7 +714,7 @@
     - id: s-6413-03
       speaker: Yongjun
       english: Hello, this is the manager, returning your call.
-      korean: 안녕하세요, 전화 주셔서 연락드리는 지배인입니다.
+      korean: 안녕하세요, 지배인입니다. 전화 주신 건으로 연락드립니다.
       notes:
         - phrase: returning your call
           meaning: 전화 주셔서 연락드립니다
@@ -891,11 +891,11 @@
     - id: s-6416-08
       speaker: Dasom
       english: Definitely. She's the reason I applied to study abroad.
-      korean: 물론입니다. 제가 유학을 지원한 것도 언니 때문입니다.
+      korean: 물론입니다. 제가 유학을 지원한 것도 언니 덕분입니다.
     - id: s-6416-09
       speaker: Examiner
       english: Does she know how you feel about her?
-      korean: 그분은 본인이 그렇게 생각하는 걸 아나요?
+      korean: 그렇게 생각한다는 걸 그분도 아나요?
     - id: s-6416-10
       speaker: Dasom
       english: I've never told her, but maybe I should.
@@ -1212,7 +1212,7 @@
     - id: s-6423-01
       speaker: Nahyun
       english: One that most foreigners don't know about is our alphabet day.
-      korean: 외국인 대부분이 모르는 것 하나는 한글날입니다.
+      korean: 외국인들이 잘 모르는 날로 한글날이 있습니다.
     - id: s-6423-02
       speaker: Nahyun
       english: It falls on October ninth, and most people get the day off.
@@ -1369,7 +1369,7 @@
     - id: s-6426-03
       speaker: Ilsung
       english: It's warm, and the whole room smells like clean towels.
-      korean: 따뜻하고 온 실내에서 깨끗한 수건 냄새가 납니다.
+      korean: 따뜻하고 실내 가득 깨끗한 수건 냄새가 납니다.
     - id: s-6426-04
       speaker: Examiner
       english: What do you do while you're waiting?
@@ -1556,7 +1556,7 @@
     - id: s-6431-01
       speaker: Sanghoon
       english: A few months ago, I came across a tourist who looked completely lost.
-      korean: 몇 달 전에 완전히 길을 잃은 듯한 관광객을 우연히 봤습니다.
+      korean: 몇 달 전에 길을 잃고 헤매는 듯한 관광객을 우연히 봤습니다.
       notes:
         - phrase: came across
           meaning: 우연히 마주쳤다

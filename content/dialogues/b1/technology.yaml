@@ -192,7 +192,7 @@
     - id: s-6003-09
       speaker: Yejin
       english: Okay, I got a code, and I'm back in.
-      korean: 응, 인증 번호 받았고 다시 들어왔어.
+      korean: 응, 인증 번호 받아서 다시 로그인했어.
       notes:
         - phrase: I'm back in
           meaning: 다시 접속했어
@@ -608,7 +608,7 @@
     - id: s-6011-05
       speaker: Carys
       english: What worked for me was charging my phone in the kitchen.
-      korean: 나한테 효과가 있었던 건 폰을 부엌에서 충전하는 거였어.
+      korean: 난 폰을 부엌에서 충전하니까 효과가 있더라.
       notes:
         - phrase: What worked for me
           meaning: 내게 효과가 있었던 것
@@ -926,7 +926,7 @@
     - id: s-6017-03
       speaker: Mentor
       english: Everyone does that at first, but it's trying to help you.
-      korean: 처음엔 다들 그러지만 그게 도와주려는 거예요.
+      korean: 처음엔 다들 그러는데, 사실 도와주려고 뜨는 메시지예요.
     - id: s-6017-04
       speaker: Luca
       english: Okay, it says there's a syntax error on line fourteen.
@@ -1035,8 +1035,8 @@
       korean: 저희 메일이 스팸함으로 들어가는 경우가 가끔 있습니다.
     - id: s-6019-02
       speaker: Harriet
-      english: I've looked there, so could you read my address back to me?
-      korean: 거기도 봤으니까 제 주소를 한번 읽어 주시겠어요?
+      english: I already looked there. Could you read my address back to me?
+      korean: 거기도 봤어요. 제 주소를 한번 읽어 주시겠어요?
     - id: s-6019-03
       speaker: Agent
       english: Ah, there's a typo in it, so I'll correct that and resend it.
@@ -1401,7 +1401,7 @@
     - id: s-6026-04
       speaker: Tobias
       english: I've had fifteen years to get used to it.
-      korean: 저는 익숙해질 시간이 15년 있었으니까요.
+      korean: 저는 15년을 써서 익숙하거든요.
     - id: s-6026-05
       speaker: Anneke
       english: Did you have to buy a special phone?
@@ -1580,7 +1580,7 @@
       korean: 가상 현실 헤드셋을 써 보신 적 있으세요?
     - id: s-6030-01
       speaker: Odile
-      english: Never, and everything looks a bit blurry at the moment.
+      english: No, never. Everything looks a little blurry right now.
       korean: 한 번도 없고, 지금은 전부 좀 흐릿하게 보여요.
       notes:
         - phrase: blurry
@@ -1628,7 +1628,7 @@
       korean: 앉아서 해 볼 수 있는 건 없나요?
     - id: s-6030-10
       speaker: Staff
-      english: There's a quiet one with whales, once you've had a rest.
+      english: There's a quiet one with whales, once you've rested a little.
       korean: 좀 쉬시고 나면 고래가 나오는 잔잔한 게 하나 있어요.
 
 - id: d-6031

@@ -707,7 +707,7 @@
           explanation: 호텔 체크인 말고, 잘 있다고 짧게 연락한다는 뜻도 있어요.
     - id: s-2811-14
       speaker: Dad
-      english: With a photo, so I know you're eating properly.
+      english: With a photo, so I know you're eating well.
       korean: 사진도 같이 보내, 밥 제대로 먹는지 보게.
     - id: s-2811-15
       speaker: Sienna
@@ -1083,7 +1083,7 @@
     - id: s-2820-01
       speaker: Gunwoo
       english: I'm between jobs, and my new one starts in September.
-      korean: 이직 사이에 쉬는 중이고 새 직장은 9월에 시작해요.
+      korean: 이직 전에 잠깐 쉬는 중이고 새 직장에는 9월부터 나가요.
       notes:
         - phrase: between jobs
           meaning: 일을 쉬고 있는
@@ -1415,8 +1415,8 @@
   sentences:
     - id: s-2827-00
       speaker: Petra
-      english: Do you sell earplugs? The guy above me snores like a truck.
-      korean: 귀마개 파세요? 위 침대 남자가 트럭처럼 코를 골아요.
+      english: Do you sell earplugs? The guy above me snores like a freight train.
+      korean: 귀마개 파세요? 위 침대 남자가 코를 천둥처럼 골아요.
       notes:
         - phrase: snores
           meaning: 코를 골다
@@ -1424,7 +1424,7 @@
     - id: s-2827-01
       speaker: Manager
       english: Room six? You're the fourth person who's come down tonight.
-      korean: 6호실이죠? 오늘 밤에 내려오신 네 번째 분이에요.
+      korean: 6호실이죠? 오늘 밤에만 벌써 네 분째 내려오셨어요.
     - id: s-2827-02
       speaker: Manager
       english: These are on the house, and he's checking out tomorrow.

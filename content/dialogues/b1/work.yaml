@@ -183,7 +183,7 @@
   sentences:
     - id: s-2403-00
       speaker: Caleb
-      english: I've made a mistake, and I wanted you to hear it from me.
+      english: I made a mistake, and I wanted you to hear it from me.
       korean: 제가 실수를 했는데, 직접 말씀드리고 싶어서 왔습니다.
       notes:
         - phrase: hear it from me
@@ -310,7 +310,7 @@
     - id: s-2405-08
       speaker: Gwen
       english: Great, I'm sending it to you directly as we speak.
-      korean: 좋습니다, 지금 바로 직접 보내 드리고 있어요.
+      korean: 좋습니다, 지금 바로 담당자님께 보내 드릴게요.
 
 - id: d-2406
   level: B1
@@ -532,7 +532,7 @@
     - id: s-2411-01
       speaker: Grant
       english: Don't look at me. I've done it three years in a row.
-      korean: 저 보지 마세요. 3년 연속으로 했어요.
+      korean: 저는 빼 주세요. 3년 연속으로 했어요.
       notes:
         - phrase: in a row
           meaning: 연속으로
@@ -1333,7 +1333,7 @@
     - id: s-2426-02
       speaker: Foreman
       english: A falling brick won't know who you are, ma'am.
-      korean: 떨어지는 벽돌은 누구신지 몰라봅니다.
+      korean: 떨어지는 벽돌은 사람을 안 가립니다.
     - id: s-2426-03
       speaker: Architect
       english: Fair enough. Do you have one I could borrow?
@@ -1484,8 +1484,8 @@
       korean: 노린 씨도 메이플가에 사는 줄 몰랐어요.
     - id: s-2430-01
       speaker: Noreen
-      english: We've probably been sitting in the same traffic for years.
-      korean: 몇 년째 같은 길에서 같이 막히고 있었겠네요.
+      english: Then we've been taking the same road every morning for years.
+      korean: 그럼 몇 년째 아침마다 같은 길로 출근했겠네요.
     - id: s-2430-02
       speaker: Gus
       english: Why don't we take turns driving and save on gas?
