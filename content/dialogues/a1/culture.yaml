@@ -26,7 +26,7 @@
     - id: s-7001-00
       speaker: Nari
       english: Happy birthday! This is for you.
-      korean: 생일 축하해! 이거 너 주려고 했어.
+      korean: 생일 축하해! 이거 너 주려고 만들었어.
     - id: s-7001-01
       speaker: Josh
       english: Soup? For breakfast?
@@ -395,8 +395,8 @@
       korean: 한국어로 4는 죽을 사 자랑 소리가 같거든요.
     - id: s-7007-03
       speaker: Diego
-      english: My building at home has no thirteen!
-      korean: 제 고향 건물엔 13층이 없어요!
+      english: My building back home has no thirteen!
+      korean: 고향에서 제가 살던 건물엔 13층이 없어요!
 
 - id: d-7008
   level: A1
@@ -456,7 +456,7 @@
 - id: d-7009
   level: A1
   topic: Culture
-  title: A first time in hanbok
+  title: First time in a hanbok
   voices: { Grace: female, Hojin: male }
   sentences:
     - id: s-7009-00
@@ -1215,7 +1215,7 @@
       korean: 너무 깊이 생각하지 마.
     - id: s-7023-10
       speaker: Grandma
-      english: My turn. Oh, I have two, too!
+      english: My turn. Oh, a dog for me, too!
       korean: 내 차례다. 아이고, 나도 개네!
     - id: s-7023-11
       speaker: Grandma
@@ -1317,7 +1317,7 @@
       korean: 나도 하나 만들어 줄래?
     - id: s-7025-05
       speaker: Miso
-      english: Sure. Now have a brown egg.
+      english: Sure. Now have a baked egg.
       korean: 그래. 이제 구운 달걀 하나 먹어.
     - id: s-7025-06
       speaker: Carl
@@ -1594,7 +1594,7 @@
       korean: 아니요, 고기랑 먹는 거예요.
     - id: s-7032-02
       speaker: Hyunwoo
-      english: Put one leaf on your hand.
+      english: Put one leaf in your hand.
       korean: 잎을 한 장 손에 올리세요.
       notes:
         - phrase: leaf

@@ -92,7 +92,7 @@
       korean: 왜? 또 비싸졌어?
     - id: s-6602-02
       speaker: Walt
-      english: Yes, eight dollars for twelve.
+      english: Yes, eight dollars a dozen.
       korean: 응, 열두 개에 8달러야.
     - id: s-6602-03
       speaker: Rosa
@@ -130,7 +130,7 @@
 - id: d-6603
   level: A1
   topic: Current Events
-  title: At the voting place
+  title: At the polling place
   voices: { Worker: female, Omar: male }
   sentences:
     - id: s-6603-00
@@ -171,8 +171,8 @@
       korean: 저희 딸아이도 같이 들어가도 되나요?
     - id: s-6603-06
       speaker: Worker
-      english: Of course. Here's your paper.
-      korean: 그럼요. 여기 용지 받으세요.
+      english: Of course. Here's your ballot.
+      korean: 그럼요. 여기 투표용지 받으세요.
     - id: s-6603-07
       speaker: Omar
       english: Wow, there are so many names.
@@ -199,8 +199,8 @@
       korean: 그리고 사진은 찍으시면 안 돼요.
     - id: s-6603-12
       speaker: Omar
-      english: Okay. Where does the paper go?
-      korean: 네. 용지는 어디에 넣어요?
+      english: Okay. Where does my ballot go?
+      korean: 네. 투표용지는 어디에 넣어요?
     - id: s-6603-13
       speaker: Worker
       english: In that box by the door.
@@ -772,7 +772,7 @@
       korean: 이게 다 어디서 오는 거예요?
     - id: s-6614-03
       speaker: Kim
-      english: The sea brings it every day.
+      english: The ocean brings it in every day.
       korean: 매일 바다에서 밀려와요.
     - id: s-6614-04
       speaker: Andre
@@ -816,7 +816,7 @@
     - id: s-6615-00
       speaker: Doug
       english: The potatoes are small this year.
-      korean: 올해는 감자가 잘네요.
+      korean: 올해는 감자가 작네요.
       notes:
         - phrase: this year
           meaning: 올해
@@ -1513,7 +1513,7 @@
           explanation: 사람뿐 아니라 맡은 일이나 장소를 챙길 때도 써요.
     - id: s-6629-04
       speaker: Mayor
-      english: And I go to many meetings.
+      english: And I go to a lot of meetings.
       korean: 회의에도 많이 가고요.
     - id: s-6629-05
       speaker: Jamal

@@ -318,7 +318,7 @@
     - id: s-4605-19
       speaker: Dad
       english: They're in the back of the car.
-      korean: 차 뒤에 있지.
+      korean: 차 뒷자리에 있지.
       notes:
         - phrase: in the back
           meaning: 뒤쪽에
@@ -390,7 +390,7 @@
     - id: s-4605-31
       speaker: Lily
       english: And she can wait outside for five minutes.
-      korean: 그리고 밖에서 5분 기다려 줄 수 있대요.
+      korean: 그리고 밖에서 5분 기다려 주실 수 있대요.
     - id: s-4605-32
       speaker: Dad
       english: That's your mom. Light the candles, Ben.
@@ -518,7 +518,7 @@
       korean: 여기서 기다릴게요.
     - id: s-4608-05
       speaker: Mr. Park
-      english: It's a very dirty room, Zoe.
+      english: It's a very messy room, Zoe.
       korean: 조이야, 방이 아주 지저분하단다.
     - id: s-4608-06
       speaker: Zoe
@@ -817,8 +817,8 @@
       korean: 알지. 접시 밑을 봐.
     - id: s-4613-06
       speaker: Grace
-      english: Two concert tickets! You remember!
-      korean: 콘서트 표 두 장이네! 기억하는구나!
+      english: Two concert tickets! You remembered!
+      korean: 콘서트 표 두 장이네! 기억하고 있었구나!
     - id: s-4613-07
       speaker: Tom
       english: Of course. Happy anniversary.
@@ -1417,7 +1417,7 @@
           explanation: 번갈아 하는 집안일이나 게임의 순서를 말할 때 써요.
     - id: s-4625-02
       speaker: Nina
-      english: I know, but I work late.
+      english: I know, but I'm working late.
       korean: 알아, 근데 나 늦게까지 일해.
     - id: s-4625-03
       speaker: Victor

@@ -289,7 +289,7 @@
           explanation: 일상 대화에서는 arrive보다 get을 더 많이 써요.
     - id: s-3005-08
       speaker: Driver
-      english: Sure. The roads are quiet today.
+      english: Sure. Traffic is light today.
       korean: 그럼요. 오늘은 길이 한산해요.
 
 - id: d-3006
@@ -902,10 +902,10 @@
     - id: s-3017-15
       speaker: Toby
       english: Maybe five.
-      korean: 5분은요.
+      korean: 5분쯤은 될 것 같아요.
     - id: s-3017-16
       speaker: Mom
-      english: We're going back to the big road.
+      english: We're going back to the main road.
       korean: 큰길로 돌아간다.
     - id: s-3017-17
       speaker: Dad

@@ -1512,7 +1512,7 @@
     - id: s-1031-05
       speaker: Kim
       english: Are there many Kims in Korea?
-      korean: 한국에는 김 씨가 많아요?
+      korean: 한국에는 김씨가 많아요?
     - id: s-1031-06
       speaker: Mr. Kim
       english: Yes, about ten million.
@@ -1758,8 +1758,8 @@
           explanation: 목적지뿐 아니라 일이 거의 끝나 갈 때도 써요.
     - id: s-1036-03
       speaker: Chul
-      english: Good. Enjoy your walk!
-      korean: 다행이네요. 즐겁게 걸으세요!
+      english: Good. Enjoy your hike!
+      korean: 다행이네요. 즐겁게 산행하세요!
 
 - id: d-1037
   level: A1
@@ -1782,7 +1782,7 @@
     - id: s-1037-02
       speaker: Elena
       english: Yes. Is that your family?
-      korean: 네. 그건 가족이에요?
+      korean: 네. 사진 속 분들은 가족이에요?
     - id: s-1037-03
       speaker: Hoon
       english: Yes, that's my wife and our girls.

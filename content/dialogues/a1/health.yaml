@@ -392,7 +392,7 @@
       notes:
         - phrase: Take it
           meaning: (약을) 드세요
-          explanation: 약은 물약이어도 eat이 아니라 take를 써요.
+          explanation: 알약이든 물약이든 약을 먹는 것은 보통 take라고 해요. eat은 쓰지 않아요.
     - id: s-3407-05
       speaker: Rosa
       english: Morning and night?
@@ -998,7 +998,7 @@
       korean: 저기요, 괜찮으세요?
     - id: s-3420-01
       speaker: Tom
-      english: I'm not sure. This ice is bad.
+      english: I'm not sure. It's really icy.
       korean: 잘 모르겠어요. 길이 심하게 얼었네요.
     - id: s-3420-02
       speaker: Andre
@@ -1109,7 +1109,7 @@
       korean: 198파운드예요.
     - id: s-3421-09
       speaker: Hugo
-      english: Great. Please write that number.
+      english: Great. Please write that number down.
       korean: 좋아요. 그 숫자로 적어 주세요.
 
 - id: d-3422
@@ -1246,7 +1246,7 @@
     - id: s-3425-01
       speaker: Fay
       english: Oh, I like this part.
-      korean: 아, 이 순서 좋아요.
+      korean: 아, 이 부분 마음에 들어요.
     - id: s-3425-02
       speaker: Teacher
       english: Close your eyes and breathe in.
@@ -1408,7 +1408,7 @@
     - id: s-3427-03
       speaker: Nate
       english: I don't like the taste.
-      korean: 맛이 없어.
+      korean: 난 그 맛이 싫어.
     - id: s-3427-04
       speaker: Wendy
       english: But they're good for you.

@@ -353,7 +353,7 @@
     - id: s-5006-01
       speaker: Lucia
       english: Five more pages. This is the best part.
-      korean: 다섯 쪽만 더. 지금이 제일 재밌는 데야.
+      korean: 다섯 쪽만 더. 여기가 제일 재밌는 부분이야.
       notes:
         - phrase: the best part
           meaning: 제일 재미있는 대목

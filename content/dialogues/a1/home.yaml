@@ -717,7 +717,7 @@
       korean: 이제 보세요! 다 깨끗하죠.
     - id: s-3813-05
       speaker: Mom
-      english: That's fast. What's under the bed?
+      english: That was fast. What's under the bed?
       korean: 빠르네. 침대 밑에 있는 건 뭐니?
     - id: s-3813-06
       speaker: Caleb
@@ -1444,7 +1444,7 @@
     - id: s-3827-01
       speaker: Manager
       english: Good morning. Is everything okay?
-      korean: 안녕하세요. 다 괜찮으세요?
+      korean: 안녕하세요. 별일 없으시죠?
     - id: s-3827-02
       speaker: Imran
       english: No, there's no hot water.

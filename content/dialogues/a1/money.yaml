@@ -403,7 +403,7 @@
     - id: s-5408-02
       speaker: Teller
       english: Yes. What do you have?
-      korean: 네. 어느 나라 돈이세요?
+      korean: 네. 어느 나라 돈을 갖고 계세요?
     - id: s-5408-03
       speaker: Minjae
       english: Korean won. I need dollars.
@@ -419,7 +419,7 @@
     - id: s-5408-06
       speaker: Teller
       english: You get two hundred dollars.
-      korean: 200달러 되시네요.
+      korean: 200달러 받으시게 돼요.
     - id: s-5408-07
       speaker: Teller
       english: Do you want big or small bills?
@@ -694,7 +694,7 @@
     - id: s-5413-01
       speaker: Rita
       english: Are you kidding?
-      korean: 정말이야?
+      korean: 농담이지?
       notes:
         - phrase: Are you kidding
           meaning: 농담이지?
@@ -702,7 +702,7 @@
     - id: s-5413-02
       speaker: Phil
       english: No, check the numbers.
-      korean: 그럼, 번호 확인해 봐.
+      korean: 아니야, 번호 확인해 봐.
     - id: s-5413-03
       speaker: Rita
       english: We can buy a house!

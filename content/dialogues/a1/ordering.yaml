@@ -230,7 +230,7 @@
     - id: s-1405-02
       speaker: Clerk
       english: Pickup or delivery?
-      korean: 찾으러 오세요, 배달이세요?
+      korean: 찾으러 오시겠어요, 배달해 드릴까요?
       notes:
         - phrase: Pickup
           meaning: 방문 포장
@@ -311,8 +311,8 @@
       korean: 다음 분이요! 뭐 드릴까요?
     - id: s-1407-01
       speaker: Luis
-      english: A chicken burger, please.
-      korean: 치킨버거 하나 주세요.
+      english: A cheeseburger, please.
+      korean: 치즈버거 하나 주세요.
     - id: s-1407-02
       speaker: Cashier
       english: Do you want the meal?
@@ -667,11 +667,11 @@
     - id: s-1412-00
       speaker: Server
       english: Any dessert for you two?
-      korean: 두 분 디저트는 안 하세요?
+      korean: 두 분 디저트 드시겠어요?
     - id: s-1412-01
       speaker: Ray
       english: No, just the check, please.
-      korean: 네, 계산서만 주세요.
+      korean: 아니요, 계산서만 주세요.
       notes:
         - phrase: the check
           meaning: 계산서

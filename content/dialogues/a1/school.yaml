@@ -52,7 +52,7 @@
 - id: d-4201
   level: A1
   topic: School
-  title: Which page are we on?
+  title: What page are we on?
   voices: { Todd: male, Lena: female }
   sentences:
     - id: s-4201-00
@@ -62,7 +62,7 @@
       notes:
         - phrase: What page
           meaning: 몇 쪽
-          explanation: 쪽 번호는 what으로 물어요. How many pages는 분량을 묻는 말이에요.
+          explanation: 쪽 번호는 what이나 which로 물어요. How many pages는 분량을 묻는 말이에요.
     - id: s-4201-01
       speaker: Lena
       english: Twelve, but that's your math book.
@@ -599,7 +599,7 @@
           explanation: 전화한 용건을 처음에 밝힐 때 써요.
     - id: s-4211-02
       speaker: Mr. Lim
-      english: He can't go to school today.
+      english: He can't come to school today.
       korean: 오늘 학교에 못 가요.
     - id: s-4211-03
       speaker: Secretary

@@ -91,7 +91,7 @@
 - id: d-1802
   level: A1
   topic: Shopping
-  title: A coffee in the clothes store
+  title: A coffee in the clothing store
   voices: { Clerk: female, Dev: male }
   sentences:
     - id: s-1802-00
@@ -748,7 +748,7 @@
       notes:
         - phrase: What floor
           meaning: 몇 층
-          explanation: 층을 물을 때는 how many가 아니라 what을 써요.
+          explanation: 층을 물을 때는 how many가 아니라 what이나 which를 써요.
     - id: s-1815-01
       speaker: Staff
       english: They're on the fifth floor.
@@ -782,7 +782,7 @@
           explanation: 선물 받을 사람을 묻는 말이에요. 끝의 for를 빼면 '누구세요?'가 돼요.
     - id: s-1816-02
       speaker: Ivy
-      english: My grandfather. He's ninety on Sunday.
+      english: My grandfather. He turns ninety on Sunday.
       korean: 할아버지요. 일요일에 아흔이 되세요.
     - id: s-1816-03
       speaker: Clerk
@@ -893,7 +893,7 @@
     - id: s-1818-01
       speaker: Clerk
       english: Sure. How many do you have?
-      korean: 그럼요. 몇 벌이세요?
+      korean: 그럼요. 몇 벌 가져오셨어요?
     - id: s-1818-02
       speaker: Yuna
       english: Two skirts and a dress.
@@ -1309,7 +1309,7 @@
       notes:
         - phrase: One pair
           meaning: 한 켤레
-          explanation: 양말이나 신발처럼 둘이 한 짝인 것은 pair로 세요.
+          explanation: 양말이나 신발처럼 두 짝이 한 벌인 것은 pair로 세어요.
     - id: s-1826-03
       speaker: Cashier
       english: But three pairs are only eight.

@@ -132,7 +132,7 @@
       korean: 일요일마다 팬케이크를 만듭니다.
     - id: s-6202-10
       speaker: Taeho
-      english: The kitchen gets very dirty.
+      english: The kitchen gets very messy.
       korean: 부엌이 아주 지저분해집니다.
     - id: s-6202-11
       speaker: Taeho
@@ -1019,7 +1019,7 @@
           explanation: 실수를 '하다'의 동사는 do가 아니라 make예요.
     - id: s-6219-02
       speaker: Woojin
-      english: What can I do in the test?
+      english: What can I do during the test?
       korean: 시험에서는 어떻게 하면 돼요?
     - id: s-6219-03
       speaker: Teacher

@@ -88,7 +88,7 @@
       korean: 어떡해, 내 폰이 물에 빠졌어!
     - id: s-5802-01
       speaker: Nell
-      english: Take it out, fast!
+      english: Take it out, quick!
       korean: 빨리 꺼내!
     - id: s-5802-02
       speaker: Hugo
@@ -1199,7 +1199,7 @@
   sentences:
     - id: s-5823-00
       speaker: Grant
-      english: Yuri, I can't write English on your computer.
+      english: Yuri, I can't type in English on your computer.
       korean: 유리야, 네 컴퓨터에서 영어가 안 써져.
     - id: s-5823-01
       speaker: Grant

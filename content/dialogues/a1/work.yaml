@@ -893,7 +893,7 @@
     - id: s-2218-05
       speaker: Guard
       english: We have six Kims on that floor.
-      korean: 그 층에 김 씨가 여섯 분 계시네요.
+      korean: 그 층에 김씨가 여섯 분 계시네요.
     - id: s-2218-06
       speaker: Jisu
       english: That's me, in the second photo.
