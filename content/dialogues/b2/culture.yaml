@@ -102,7 +102,7 @@
     - id: s-7301-14
       speaker: Curator
       english: Offering to lend them their own bell would only add insult to injury.
-      korean: 그분들 종을 빌려주겠다고 하는 건 상처에 모욕까지 더하는 일일 뿐이에요.
+      korean: 그분들 종을 빌려주겠다고 하는 건 상처에 소금을 뿌리는 일일 뿐이에요.
       notes:
         - phrase: add insult to injury
           meaning: 상처에 모욕까지 더하다
@@ -188,11 +188,11 @@
     - id: s-7303-01
       speaker: Translator
       english: It's the first time she drops the polite verb ending with him.
-      korean: 여자가 남자한테 처음으로 존댓말을 놓는 장면이거든요.
+      korean: 여자가 남자한테 처음으로 말을 놓는 장면이거든요.
     - id: s-7303-02
       speaker: Translator
       english: After twelve episodes of formality, it amounts to a declaration of love.
-      korean: 열두 회 내내 격식을 차린 뒤라서 사랑 고백이나 다름없어요.
+      korean: 12회 내내 격식을 차린 뒤라서 사랑 고백이나 다름없어요.
       notes:
         - phrase: amounts to
           meaning: ~이나 다름없다
@@ -228,7 +228,7 @@
     - id: s-7303-08
       speaker: Producer
       english: It's less literal but more faithful, so let's go with that.
-      korean: 덜 직역이지만 더 충실하네요. 그렇게 갑시다.
+      korean: 직역은 아니지만 원래 뜻에는 더 충실하네요. 그렇게 갑시다.
 
 - id: d-7304
   level: B2
@@ -247,7 +247,7 @@
     - id: s-7304-01
       speaker: Megan
       english: For the first time in my life I blend in, until I open my mouth.
-      korean: 태어나서 처음으로 사람들 속에 섞여 들어요. 입을 열기 전까지는요.
+      korean: 태어나서 처음으로 사람들 틈에서 튀지 않아요. 입을 열기 전까지는요.
       notes:
         - phrase: blend in
           meaning: 눈에 띄지 않게 섞이다
@@ -331,7 +331,7 @@
     - id: s-7304-17
       speaker: Megan
       english: I'd love that, as long as nobody goes to any trouble.
-      korean: 정말 좋죠. 아무도 따로 수고하지 않으신다면요.
+      korean: 정말 좋죠. 저 때문에 따로 준비하지만 않으신다면요.
 
 - id: d-7305
   level: B2
@@ -617,7 +617,7 @@
     - id: s-7310-00
       speaker: Visitor
       english: I find this piece a rather moving comment on the invisibility of labor.
-      korean: 이 작품은 보이지 않는 노동에 대한 꽤 감동적인 발언 같네요.
+      korean: 이 작품은 보이지 않는 노동에 대한 꽤 감동적인 메시지 같네요.
     - id: s-7310-01
       speaker: Guard
       english: I hate to disappoint you, but that's the cleaner's mop, and she's on her break.
@@ -852,7 +852,7 @@
     - id: s-7315-03
       speaker: Historian
       english: It's worth noting that the statue went up sixty years after his death.
-      korean: 이 동상이 사후 60년 뒤에 세워졌다는 점은 짚어 둘 만합니다.
+      korean: 이 동상이 사후 60년 만에 세워졌다는 점은 짚어 둘 만합니다.
       notes:
         - phrase: It's worth noting
           meaning: 짚어 둘 만하다
@@ -955,7 +955,7 @@
     - id: s-7316-11
       speaker: Master
       english: I've had six apprentices, and I can't blame any of them for leaving.
-      korean: 제자가 여섯 있었는데, 떠났다고 탓할 수 있는 사람은 하나도 없어요.
+      korean: 제자가 여섯 있었는데, 떠났다고 누구 하나 탓할 수가 없어요.
     - id: s-7316-12
       speaker: Master
       english: Everyone calls the craft priceless, and then they buy the cheap imported kind.
@@ -1181,7 +1181,7 @@
           explanation: 형용사가 명사 뒤에 오는 굳은 표현으로, 문어적인 느낌이 나요.
     - id: s-7321-03
       speaker: Archivist
-      english: I typed that brochure myself, and we needed to fill the hotels in November.
+      english: I typed that brochure myself. We needed to fill the hotels in November.
       korean: 그 책자 내가 직접 타자 쳤어요. 11월에 호텔을 채워야 했거든요.
     - id: s-7321-04
       speaker: Student
@@ -1194,7 +1194,7 @@
     - id: s-7321-06
       speaker: Archivist
       english: That was the winter after the ferry accident, and it took on a life of its own.
-      korean: 나룻배 사고가 난 뒤의 겨울이었는데, 그때부터 행사가 스스로 생명을 얻었죠.
+      korean: 여객선 사고가 난 그해 겨울이었는데, 그때부터 행사가 우리 손을 떠나 저절로 커졌죠.
       notes:
         - phrase: a life of its own
           meaning: 그 자체의 생명력
@@ -1279,7 +1279,7 @@
     - id: s-7324-02
       speaker: Jiyoung
       english: People kept calling it cute, and I wanted to be taken seriously.
-      korean: 다들 귀엽다고만 하는데 난 진지하게 대접받고 싶었거든.
+      korean: 다들 귀엽다고만 하는데 난 내 말을 진지하게 들어 줬으면 했거든.
       notes:
         - phrase: taken seriously
           meaning: 진지하게 받아들여지는
@@ -1498,7 +1498,7 @@
     - id: s-7329-00
       speaker: Anselm
       english: I've always felt that poetry goes over my head, as though there's a code I've missed.
-      korean: 시는 늘 제 이해 밖인 것 같았어요. 제가 놓친 암호라도 있는 것처럼요.
+      korean: 시는 늘 저한테 너무 어렵게 느껴졌어요. 저만 모르는 암호라도 있는 것처럼요.
       notes:
         - phrase: goes over my head
           meaning: 너무 어려워 이해가 안 되다

@@ -46,7 +46,7 @@
     - id: s-6901-04
       speaker: Grant
       english: So what would it take for someone like you to consider it?
-      korean: 그럼 너 같은 사람은 뭐가 돼야 생각해 볼 건데?
+      korean: 그럼 너 같은 사람은 어떤 조건이면 생각해 볼 건데?
       notes:
         - phrase: what would it take
           meaning: 무엇이 있어야 할까
@@ -567,7 +567,7 @@
     - id: s-6908-10
       speaker: Reporter
       english: But suppose it's real, and voters only find out after he's been reelected.
-      korean: 하지만 진짜인데 유권자들이 재선된 뒤에야 알게 되면요.
+      korean: 하지만 이게 진짜인데 시장이 재선된 뒤에야 유권자들이 알게 되면요?
       notes:
         - phrase: suppose
           meaning: ~라고 가정해 보다
@@ -575,7 +575,7 @@
     - id: s-6908-11
       speaker: Editor
       english: That possibility will keep me up tonight, which is why we're not dropping it.
-      korean: 그 가능성 때문에 나도 오늘 잠 못 잘 거예요. 그래서 접자는 게 아니에요.
+      korean: 그 가능성 때문에 나도 오늘 잠 못 잘 거예요. 그러니까 이 건을 접지는 않아요.
     - id: s-6908-12
       speaker: Editor
       english: Does he mention anything on the tape that we could check independently?
@@ -712,11 +712,11 @@
       korean: 그럼 조회할 때마다 판사 허가를 받게 해도 괜찮겠네.
     - id: s-6910-07
       speaker: Tomas
-      english: I'd assumed that was already the case, to be honest.
+      english: I've always assumed that was already the case, to be honest.
       korean: 솔직히 이미 그런 줄 알았는데.
     - id: s-6910-08
       speaker: Adele
-      english: So does nearly everyone, but it's nowhere in the proposal.
+      english: So has nearly everyone, but it's nowhere in the proposal.
       korean: 거의 다들 그렇게 아는데, 계획안 어디에도 그런 내용은 없어.
 
 - id: d-6911
@@ -728,7 +728,7 @@
     - id: s-6911-00
       speaker: Roy
       english: The team's threatening to leave unless the city pays for a new stadium.
-      korean: 시에서 새 경기장을 안 지어 주면 구단이 떠나겠다고 으름장이래.
+      korean: 시에서 새 경기장을 안 지어 주면 구단이 떠나겠다고 으름장을 놓고 있대.
     - id: s-6911-01
       speaker: Simran
       english: Why should taxpayers foot the bill when the owner is a billionaire?

@@ -7,7 +7,7 @@
     - id: s-4900-00
       speaker: Joanne
       english: I asked you both here because Mom left the stove on again last night.
-      korean: 어젯밤에 엄마가 또 가스 불을 켜 놓으셔서 둘 다 오라고 한 거야.
+      korean: 어젯밤에 엄마가 또 가스 불을 켜 놓으셔서 너희 둘 다 오라고 한 거야.
     - id: s-4900-01
       speaker: Phil
       english: She seemed perfectly sharp when I spoke to her on the phone last Sunday.
@@ -185,7 +185,7 @@
     - id: s-4902-03
       speaker: Arjun
       english: To be fair, she's failing a test she doesn't know she's taking.
-      korean: 걔 입장에서 보면, 치는 줄도 모르는 시험에서 떨어지고 있는 거잖아.
+      korean: 걔 입장에서 보면, 보는 줄도 모르는 시험에서 떨어지고 있는 거잖아.
     - id: s-4902-04
       speaker: Simone
       english: If she cared, wouldn't it have crossed her mind to check on me?
@@ -574,7 +574,7 @@
     - id: s-4909-13
       speaker: Marcus
       english: How about a quick call every Thursday, strictly about Ellie, to compare notes?
-      korean: 목요일마다 짧게 통화하면서 말을 맞춰 보는 건 어때? 딱 엘리 얘기만.
+      korean: 목요일마다 짧게 통화하면서 서로 들은 얘기를 확인해 보는 건 어때? 딱 엘리 얘기만.
       notes:
         - phrase: compare notes
           meaning: 아는 것을 서로 맞춰 보다
@@ -1181,7 +1181,7 @@
     - id: s-4922-00
       speaker: Dad
       english: Your mother and I noticed you didn't get in until after one last night.
-      korean: 어젯밤에 한 시 넘어서 들어온 거 엄마랑 내가 다 안다.
+      korean: 어젯밤에 한 시 넘어서 들어온 거 네 엄마랑 내가 다 안다.
     - id: s-4922-01
       speaker: Whitney
       english: Dad, I'm thirty-two, and until recently I was managing a team of twelve.
@@ -1201,7 +1201,7 @@
     - id: s-4922-04
       speaker: Dad
       english: That's because we couldn't hear you not coming home from eight hundred miles away.
-      korean: 800마일 밖에서는 네가 안 들어오는 게 안 들렸으니까.
+      korean: 800마일 밖에서는 네가 들어오는지 안 들어오는지 들리지 않았으니까.
     - id: s-4922-05
       speaker: Whitney
       english: I'm grateful you took me in, but I already feel like I'm back to square one.
@@ -1244,7 +1244,7 @@
     - id: s-4923-01
       speaker: Holly
       english: Isn't he the one who secretly checks your tires every time we visit?
-      korean: 우리가 갈 때마다 몰래 자기 차 타이어 봐 주시는 분 아니야?
+      korean: 우리가 찾아뵐 때마다 몰래 자기 차 타이어 봐 주시는 분 아니야?
     - id: s-4923-02
       speaker: Seojun
       english: Yes, and then he stands in the driveway until we're out of sight.
@@ -1534,7 +1534,7 @@
     - id: s-4929-05
       speaker: Paula
       english: You were five and I was twelve, so I was in on it.
-      korean: 넌 다섯 살이고 난 열두 살이었으니까 나도 한편이었지.
+      korean: 넌 다섯 살이고 난 열두 살이었으니까 나도 알면서 장단을 맞췄지.
     - id: s-4929-06
       speaker: Gil
       english: So you must have been scared to death while you were drawing me those maps.
@@ -1647,7 +1647,7 @@
     - id: s-4932-02
       speaker: Trevor
       english: In hindsight, I liked him a lot better when I could go home afterward.
-      korean: 돌이켜 보면 놀고 나서 집에 갈 수 있을 때가 걔가 훨씬 좋았어.
+      korean: 돌이켜 보면 놀고 나서 각자 집에 가던 때는 걔가 훨씬 좋았어.
       notes:
         - phrase: In hindsight
           meaning: 지나고 보니

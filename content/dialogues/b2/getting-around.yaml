@@ -94,7 +94,7 @@
       korean: 그럼 남쪽으로 갈게요, 고립되느니 늦는 게 나으니까요.
     - id: s-3300-16
       speaker: Trooper
-      english: Wait until I've stopped the traffic, and then turn around by those cones.
+      english: Wait until I've stopped traffic, and then turn around by those cones.
       korean: 제가 차들을 세울 때까지 기다리셨다가 저 고깔 옆에서 차를 돌리세요.
 
 - id: d-3301
@@ -125,7 +125,7 @@
     - id: s-3302-00
       speaker: Marvin
       english: If the city starts charging us to drive downtown, it'll just be another cash grab.
-      korean: 시에서 도심 통행료를 받기 시작하면 그건 그냥 또 하나의 돈 뜯기야.
+      korean: 시에서 도심 통행료를 받기 시작하면 그것도 그냥 돈 뜯어내려는 수작일 뿐이야.
       notes:
         - phrase: cash grab
           meaning: 돈만 노린 수작
@@ -813,7 +813,7 @@
       notes:
         - phrase: on the chopping block
           meaning: 없어질 위기인
-          explanation: 도마 위에 올랐다는 말로, 예산이나 일자리 삭감에 자주 써요.
+          explanation: 예산이나 일자리 삭감에 자주 써요. 비판받는다는 뜻의 '도마 위에 오르다'와는 달라요.
     - id: s-3314-01
       speaker: Official
       english: Nothing's final, but it averages four passengers a trip, which is hard to justify.
@@ -856,7 +856,7 @@
       korean: 그럼 회의를 5시 전에 여세요, 저희 막차가 그때 떠나니까요.
     - id: s-3314-09
       speaker: Official
-      english: It's currently scheduled for seven, which I realize rather proves your point.
+      english: It's currently scheduled for seven, which I realize kind of proves your point.
       korean: 지금은 7시로 잡혀 있는데, 그게 바로 말씀하신 문제를 보여 주네요.
     - id: s-3314-10
       speaker: Official
@@ -1112,7 +1112,7 @@
       notes:
         - phrase: rub you the wrong way
           meaning: 기분을 거스르다
-          explanation: 동물의 털을 반대로 쓸 듯, 뜻하지 않게 언짢게 할 때 써요.
+          explanation: 동물의 털을 반대로 쓰다듬듯, 뜻하지 않게 언짢게 할 때 써요.
     - id: s-3319-05
       speaker: Corinne
       english: The trouble is that there's a fire hydrant right in front of my place.
@@ -1221,7 +1221,7 @@
     - id: s-3322-01
       speaker: Sanghyun
       english: It's second nature in traffic, but empty roads are where I tend to slip up.
-      korean: 차가 많을 땐 몸에 뱄는데 빈 도로에서 실수를 하게 돼.
+      korean: 차가 많을 땐 몸에 밴 듯 자연스러운데 빈 도로에서 실수를 하게 돼.
       notes:
         - phrase: second nature
           meaning: 몸에 밴 것
@@ -1343,7 +1343,7 @@
     - id: s-3324-07
       speaker: Ramona
       english: Not entirely, since it carries more people, but it was never going to stay fast.
-      korean: 더 많은 사람이 다니니 전부는 아니지만, 계속 빠를 수는 없는 거였어.
+      korean: 더 많은 사람이 다니니 꼭 그렇진 않지만, 애초에 계속 빠를 수는 없는 거였어.
     - id: s-3324-08
       speaker: Clyde
       english: I liked it better when the traffic was everybody else's fault.
@@ -1382,11 +1382,11 @@
     - id: s-3325-04
       speaker: Hyewon
       english: It wasn't at first, but lately I've started to feel taken for granted.
-      korean: 처음엔 괜찮았는데 요즘은 당연하게 여겨지는 기분이 들기 시작했어.
+      korean: 처음엔 괜찮았는데 요즘은 네가 당연하게 여긴다는 기분이 들기 시작했어.
       notes:
         - phrase: taken for granted
           meaning: 당연하게 여겨지는
-          explanation: 호의가 되풀이돼서 고마움을 못 받을 때 써요.
+          explanation: 호의가 되풀이돼서 상대가 고마운 줄 모를 때 써요.
     - id: s-3325-05
       speaker: Dominic
       english: That's fair, and I can't believe I've never even offered to pay for gas.

@@ -7,7 +7,7 @@
     - id: s-1300-00
       speaker: Astrid
       english: You look about as thrilled to be here as I am.
-      korean: 저만큼이나 여기 있는 게 즐거워 보이시네요.
+      korean: 저만큼이나 이 자리가 퍽도 즐거우신가 봐요.
     - id: s-1300-01
       speaker: Jonas
       english: Is it that obvious? I've been studying this cheese plate for ten minutes.
@@ -157,7 +157,7 @@
     - id: s-1302-14
       speaker: Corinne
       english: That's more than I'd dared to hope for when I wrote to you.
-      korean: 편지 쓸 때 감히 바랐던 것보다 훨씬 큰걸.
+      korean: 편지 쓸 땐 그 정도까지는 감히 바라지도 못했어.
     - id: s-1302-15
       speaker: Malcolm
       english: Go on, then, show me a picture of this niece of mine.
@@ -540,8 +540,8 @@
       korean: 요령은 상대가 받아서 이어 갈 작은 정보를 하나 보태는 거예요.
     - id: s-1310-10
       speaker: Meredith
-      english: Let's try it. Did you get up to anything over the weekend?
-      korean: 한번 해 봐요. 주말에 뭐 좀 했어요?
+      english: Let's try it. Did you do anything fun over the weekend?
+      korean: 한번 해 봐요. 주말에 뭐 재밌는 거 했어요?
     - id: s-1310-11
       speaker: Taeyang
       english: Nothing much, apart from a failed attempt to build a bookshelf.
@@ -697,7 +697,7 @@
       korean: 40년을 갖고 있었는데 이 집안에서는 아무도 물어본 적이 없네.
     - id: s-1313-07
       speaker: Uncle Walt
-      english: Leave that coat on, and come out and have a proper look.
+      english: Leave that coat on, and come out and take a good look.
       korean: 코트는 그대로 입고 나와서 제대로 한번 보게.
 
 - id: d-1314
@@ -807,10 +807,10 @@
     - id: s-1316-03
       speaker: Yusuf
       english: To be fair, I was taking an awfully long time to back in.
-      korean: 공정하게 말하면 제가 후진 주차에 너무 오래 걸리긴 했어요.
+      korean: 따지고 보면 제가 후진 주차에 너무 오래 걸리긴 했어요.
       notes:
         - phrase: To be fair
-          meaning: 공정하게 말하면
+          meaning: 따지고 보면
           explanation: 상대에게도 그럴 만한 이유가 있었다고 인정할 때 써요.
     - id: s-1316-04
       speaker: Tabitha
@@ -909,7 +909,7 @@
     - id: s-1318-07
       speaker: Desmond
       english: It was Raymond, and he would have been absolutely delighted.
-      korean: 레이먼드셨어요, 아버지가 정말 기뻐하셨을 거예요.
+      korean: 성함은 레이먼드예요. 아버지가 정말 기뻐하셨을 거예요.
 
 - id: d-1319
   level: B2
@@ -927,11 +927,11 @@
           explanation: 주로 차를 타고 떠날 때 쓰는 편한 표현이에요.
     - id: s-1319-01
       speaker: Host
-      english: Nonsense, you've only just arrived. Can't I talk you into one more coffee?
+      english: Nonsense, you just got here. Can't I talk you into one more coffee?
       korean: 무슨 소리야, 방금 왔으면서. 커피 한 잔만 더 하고 가면 안 되겠니?
     - id: s-1319-02
       speaker: Jinhyuk
-      english: It's tempting, but we've got a three hour drive ahead of us.
+      english: It's tempting, but we've got a three-hour drive ahead of us.
       korean: 그러고 싶지만 앞으로 세 시간을 운전해야 해서요.
       notes:
         - phrase: It's tempting
@@ -1211,7 +1211,7 @@
     - id: s-1324-07
       speaker: Neighbor
       english: About a year. Come sit on the porch sometime, and give me the long version.
-      korean: 1년쯤. 언제 우리 집 현관에 와 앉아서 긴 얘기로 들려주렴.
+      korean: 1년쯤. 언제 우리 집 현관에 와 앉아서 자세히 들려주렴.
 
 - id: d-1325
   level: B2
@@ -1241,7 +1241,7 @@
           explanation: 비교급과 than 뒤에 써서 정확한 숫자를 익살스럽게 피해요.
     - id: s-1325-03
       speaker: Wonjae
-      english: The people are lovely, but whoever designed the orientation has never sat through it.
+      english: The people are great, but whoever designed the orientation has never sat through it.
       korean: 사람들은 좋은데, 신입 교육을 짠 사람은 직접 끝까지 들어 본 적이 없나 봐요.
     - id: s-1325-04
       speaker: Wonjae
@@ -1390,7 +1390,7 @@
       korean: 버나드예요, 신경 쓰지 마세요, 저도 이름표 보고 읽은 거니까요.
     - id: s-1328-07
       speaker: Lowell
-      english: Bernard, of course. Come and sit with us, if you haven't got a table.
+      english: Bernard, of course. Come sit with us, if you don't have a table yet.
       korean: 버나드, 그렇죠. 아직 자리가 없으시면 저희랑 같이 앉으세요.
 
 - id: d-1329
@@ -1437,7 +1437,7 @@
       korean: 좀 더 일찍 찾기 시작했으면 만났을지도 모른다는 생각이 자꾸 들어요.
     - id: s-1329-07
       speaker: Mrs. Noh
-      english: You mustn't dwell on that, because you came when you were ready.
+      english: You shouldn't dwell on that, because you came when you were ready.
       korean: 그 생각에 매여 있으면 안 된다, 넌 준비가 됐을 때 온 거야.
       notes:
         - phrase: dwell on
@@ -1450,7 +1450,7 @@
     - id: s-1329-09
       speaker: Evan
       english: I couldn't have asked for better parents, and they're the ones who urged me to come.
-      korean: 더 바랄 수 없는 부모님이셨고, 가 보라고 권하신 것도 그분들이에요.
+      korean: 더없이 좋은 부모님을 만났고, 가 보라고 권하신 것도 그분들이에요.
       notes:
         - phrase: couldn't have asked for
           meaning: 더 바랄 수 없었다
@@ -1524,7 +1524,7 @@
     - id: s-1331-00
       speaker: Callum
       english: You said all the right things, but you don't seem thrilled about my engagement.
-      korean: 말은 다 맞게 해 줬는데, 내 약혼이 썩 기쁜 것 같지는 않네.
+      korean: 좋은 말은 다 해 줬는데, 내 약혼이 썩 기쁜 것 같지는 않네.
     - id: s-1331-01
       speaker: Renny
       english: It caught me by surprise, that's all, given that you only met in June.
@@ -1563,7 +1563,7 @@
       korean: 그럼 난 할 말 다 했고, 진심을 다해 축하할게.
     - id: s-1331-07
       speaker: Callum
-      english: Good, because I want you standing next to me on the day.
+      english: Good, because I want you standing next to me on the big day.
       korean: 다행이다, 그날 네가 내 옆에 서 줬으면 하거든.
 
 - id: d-1332
@@ -1629,7 +1629,7 @@
       korean: 오늘 밤엔 다들 주인공을 찾을 테니 짧게 할게요.
     - id: s-1333-01
       speaker: Paulette
-      english: Finishing a doctorate at sixty two is no small feat, and I'm in awe.
+      english: Finishing a doctorate at sixty-two is no small feat, and I'm in awe.
       korean: 예순둘에 박사 학위를 마치는 건 보통 일이 아니에요, 정말 존경스러워요.
       notes:
         - phrase: no small feat
@@ -1641,7 +1641,7 @@
       korean: 지원하라고 설득해 준 분한테 들으니 더없이 뜻깊네요.
     - id: s-1333-03
       speaker: Paulette
-      english: Now go and mingle, Doctor, and we'll have a proper talk on Sunday.
+      english: Now go mingle, Doctor, and we'll have a real talk on Sunday.
       korean: 이제 가서 손님들과 어울리세요, 박사님, 제대로 된 얘기는 일요일에 해요.
 
 - id: d-1334
@@ -1656,7 +1656,7 @@
       korean: 문에 붙은 안내문 봤어요, 제가 잘못 읽은 거였으면 했는데요.
     - id: s-1334-01
       speaker: Owner
-      english: I'm afraid not. After twenty six years, my knees have had the final say.
+      english: I'm afraid not. After twenty-six years, my knees have had the final say.
       korean: 아쉽지만 맞아요. 26년 만에 제 무릎이 최종 결정을 내렸네요.
       notes:
         - phrase: the final say

@@ -156,7 +156,7 @@
           explanation: 앞말을 부정한 뒤, 굳이 따지면 그 반대라고 덧붙일 때 써요.
     - id: s-3702-13
       speaker: Therapist
-      english: It sounds as though you hold yourself to a rather different standard.
+      english: It sounds as though you hold yourself to a pretty different standard.
       korean: 본인에게는 꽤 다른 잣대를 대시는 것처럼 들리네요.
     - id: s-3702-14
       speaker: Daniel
@@ -247,7 +247,7 @@
     - id: s-3704-03
       speaker: Cole
       english: If you're losing sleep over it, doesn't that defeat the purpose?
-      korean: 그것 때문에 잠을 못 자면 차는 의미가 없는 거 아니야?
+      korean: 그것 때문에 잠을 못 자면 시계를 차는 의미가 없는 거 아니야?
       notes:
         - phrase: defeat the purpose
           meaning: 본래 취지를 무색하게 하다
@@ -356,7 +356,7 @@
       korean: 사실 난 안경이 딱히 싫지 않고, 할인해서 예약했을 뿐이거든.
     - id: s-3706-07
       speaker: Patrick
-      english: Then I'd postpone it, because that's a good reason to buy shoes, not surgery.
+      english: Then I'd postpone it, because that's a good reason to buy shoes, not to have surgery.
       korean: 그럼 나라면 미루겠다. 그건 신발 살 이유지 수술할 이유는 아니잖아.
 
 - id: d-3707
@@ -380,7 +380,7 @@
     - id: s-3707-02
       speaker: Harold
       english: I wish it were that impressive, but I was putting on a sock.
-      korean: 그렇게 그럴듯한 이유면 좋겠는데, 양말 신다가 그랬어.
+      korean: 그런 그럴듯한 이유면 좋겠는데, 양말 신다가 그랬어.
 
 - id: d-3708
   level: B2
@@ -819,7 +819,7 @@
     - id: s-3716-00
       speaker: Mom
       english: Before the kids get back, there's something I'd like to go over with you.
-      korean: 애들 돌아오기 전에 너랑 짚고 넘어가고 싶은 게 있다.
+      korean: 애들 돌아오기 전에 너랑 얘기해 두고 싶은 게 있다.
     - id: s-3716-01
       speaker: Mom
       english: I've filled out a living will, and I want you to be the one who speaks for me.
@@ -1011,7 +1011,7 @@
       korean: 초기 안전성 시험은 거쳤지만 모든 부작용을 예측할 수는 없습니다.
     - id: s-3719-03
       speaker: Researcher
-      english: Bear in mind that there's also a one in three chance you'd get a placebo.
+      english: Bear in mind that there's also a one-in-three chance you'd get a placebo.
       korean: 위약을 받으실 확률도 3분의 1이라는 점을 염두에 두세요.
       notes:
         - phrase: Bear in mind
@@ -1172,7 +1172,7 @@
       korean: 거기 있는 줄도 몰랐어요. 변한 게 확실해요?
     - id: s-3722-02
       speaker: Barber
-      english: I've seen it every month for six years, so I'd have it looked at.
+      english: I've seen it every month for six years. I'd get it looked at.
       korean: 6년 동안 매달 봐 왔잖아요. 저라면 진찰을 받아 보겠어요.
     - id: s-3722-03
       speaker: Terrence
@@ -1344,8 +1344,8 @@
           explanation: 벌에 쏘인 듯 따끔하게 서운한 감정에도 써요.
     - id: s-3726-03
       speaker: Eric
-      english: So how are you holding up, and I mean the honest version?
-      korean: 그래서 어떻게 버티고 있어? 솔직한 대답으로.
+      english: So how are you holding up? And I mean the honest version.
+      korean: 그래서 좀 견딜 만해? 솔직하게 말해 줘.
       notes:
         - phrase: holding up
           meaning: 견디고 있는
@@ -1663,7 +1663,7 @@
     - id: s-3732-01
       speaker: Arthur
       english: I'm on the mend, though a trip to the mailbox still feels like an expedition.
-      korean: 나아가는 중이에요. 우편함까지 가는 것도 아직 원정 같지만요.
+      korean: 회복 중이에요. 아직은 우편함까지 가는 것도 대장정 같지만요.
       notes:
         - phrase: on the mend
           meaning: 회복 중인

@@ -23,7 +23,7 @@
     - id: s-5300-03
       speaker: Soyeon
       english: But I've been down that road before, back when I used to bake.
-      korean: 근데 예전에 베이킹할 때 그 길은 이미 가 봤어.
+      korean: 근데 예전에 베이킹할 때 이미 겪어 본 일이야.
       notes:
         - phrase: been down that road
           meaning: 그런 일은 겪어 봤다
@@ -91,7 +91,7 @@
     - id: s-5300-16
       speaker: Garrett
       english: I'll take you up on that. His birthday isn't until November.
-      korean: 그 제안 받을게. 생신이 11월이라 아직 시간 있어.
+      korean: 그럼 사양 않고 배울게. 생신이 11월이라 아직 시간 있어.
       notes:
         - phrase: take you up on that
           meaning: 그 제안을 받아들이다
@@ -114,7 +114,7 @@
     - id: s-5301-01
       speaker: Priscilla
       english: Are you sure? People usually say that right before they stop speaking to me.
-      korean: 정말? 보통 그렇게 말한 사람들이 곧 나랑 말을 끊던데.
+      korean: 정말? 보통 그렇게 말한 사람들이 곧 나랑 말도 안 하던데.
     - id: s-5301-02
       speaker: Ellis
       english: I've spent four years of evenings on it, and I need to know.
@@ -186,7 +186,7 @@
     - id: s-5301-14
       speaker: Priscilla
       english: You don't have a deadline, so try one chapter and see how it feels.
-      korean: 마감도 없잖아. 한 장만 써 보고 느낌이 어떤지 봐.
+      korean: 마감도 없잖아. 한 챕터만 써 보고 느낌이 어떤지 봐.
     - id: s-5301-15
       speaker: Ellis
       english: Let me sleep on it, though I can already hear her opening line.
@@ -1151,7 +1151,7 @@
       notes:
         - phrase: hands down
           meaning: 단연코
-          explanation: 비교할 것도 없이 확실한 일 등을 말할 때 써요.
+          explanation: 비교할 것도 없이 확실한 1등을 말할 때 써요.
     - id: s-5320-02
       speaker: Sabine
       english: That happens to be the nine-dollar bottle from the corner store.
@@ -1515,7 +1515,7 @@
     - id: s-5328-07
       speaker: Dalia
       english: Let's open on one Saturday a month and give newcomers a corner to build.
-      korean: 한 달에 한 번 토요일에 문을 열고 새로 온 사람들한테 직접 만들 구석을 줘요.
+      korean: 한 달에 한 번 토요일에 문을 열고 새로 온 사람들한테 직접 꾸밀 자리를 한쪽 내줍시다.
     - id: s-5328-08
       speaker: Chester
       english: They can have the empty stretch beyond the tunnel, and I'll supply the track.
@@ -1600,7 +1600,7 @@
           explanation: about to의 부정은 '막 하려던 게 아니다'보다 단호한 거절로 자주 쓰여요.
     - id: s-5330-06
       speaker: Roscoe
-      english: Then I'll buy a bowl and work it out for myself before next year.
+      english: Then I'll buy a bowl and figure it out for myself before next year.
       korean: 그럼 한 그릇 사서 내년 전까지 제가 직접 알아내죠.
 
 - id: d-5331

@@ -128,7 +128,7 @@
       korean: 하긴 했는데, 누가 했든 면허 있는 전기 기사가 아닌 건 분명해요.
     - id: s-4102-08
       speaker: Luis
-      english: Could you give us a ballpark figure for putting it all right?
+      english: Could you give us a ballpark figure for fixing all of it?
       korean: 전부 바로잡는 데 대략 얼마나 들지 알려 주실 수 있나요?
       notes:
         - phrase: a ballpark figure
@@ -234,7 +234,7 @@
   sentences:
     - id: s-4104-00
       speaker: Tariq
-      english: I got the renewal notice, and a fifteen percent increase seems rather steep.
+      english: I got the renewal notice, and a fifteen percent increase seems pretty steep.
       korean: 재계약 안내를 받았는데 15퍼센트 인상은 좀 과한 것 같아요.
       notes:
         - phrase: steep
@@ -325,7 +325,7 @@
       korean: 그럼 규정 자체를 바꾸려면 뭐가 필요하죠?
     - id: s-4105-06
       speaker: Chairman
-      english: You'd need signatures from two thirds of the owners before the June meeting.
+      english: You'd need signatures from two-thirds of the owners before the June meeting.
       korean: 6월 회의 전까지 소유주 3분의 2의 서명을 받으셔야 합니다.
     - id: s-4105-07
       speaker: Bernadette
@@ -371,7 +371,7 @@
   sentences:
     - id: s-4107-00
       speaker: Ross
-      english: You've been slamming cupboards all evening, so I assume I've done something.
+      english: You've been slamming cabinets all evening, so I assume I've done something.
       korean: 저녁 내내 찬장을 쾅쾅 닫는 걸 보니 내가 뭘 잘못했나 보네.
     - id: s-4107-01
       speaker: Alicia
@@ -750,7 +750,7 @@
       korean: 1층에 공동 작업실이 있고 뒤쪽엔 텃밭도 있어.
     - id: s-4112-16
       speaker: Frank
-      english: I'll go and look on Saturday, but looking is all I'm agreeing to.
+      english: I'll go look on Saturday, but looking is all I'm agreeing to.
       korean: 토요일에 가서 보긴 할게. 하지만 보는 것까지만 동의한 거야.
 
 - id: d-4113
@@ -777,8 +777,8 @@
       korean: 사적인 건 없었지만 업무 통화는 거의 한 마디 한 마디 다 들려요.
     - id: s-4113-03
       speaker: Joelle
-      english: Those are meant to be confidential, so I'll move my desk tonight.
-      korean: 그건 기밀이어야 하는 통화라서, 오늘 밤에 책상을 옮길게요.
+      english: Those are supposed to be confidential, so I'll move my desk tonight.
+      korean: 밖으로 새면 안 되는 통화니까 오늘 밤에 책상을 옮길게요.
 
 - id: d-4114
   level: B2
@@ -922,7 +922,7 @@
           explanation: 비용이나 시간을 따질 때 어떤 요소를 포함한다는 뜻이에요.
     - id: s-4116-04
       speaker: Salesman
-      english: Not as such, although plenty of customers choose to have their trees removed.
+      english: Not exactly, although plenty of customers choose to have their trees removed.
       korean: 딱히 그렇진 않습니다만, 나무를 베어 내시는 고객도 많아요.
     - id: s-4116-05
       speaker: Thea
@@ -1429,7 +1429,7 @@
     - id: s-4126-05
       speaker: Desmond
       english: It's the Sunday dinners I treasure, rather than the table itself.
-      korean: 제가 소중히 여기는 건 식탁 자체보다 일요일 저녁 식사들이에요.
+      korean: 제가 소중히 여기는 건 식탁 자체보다 일요일마다 함께한 저녁 식사예요.
     - id: s-4126-06
       speaker: Desmond
       english: If you could spare the blue soup bowl, I'd use it every week.

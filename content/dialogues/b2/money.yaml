@@ -43,7 +43,7 @@
     - id: s-5700-07
       speaker: Broker
       english: Then you might think of the higher rate as the price of predictability.
-      korean: 그럼 더 높은 금리를 예측 가능성에 치르는 값이라고 생각하셔도 되겠네요.
+      korean: 그럼 금리를 더 내는 건 불확실성을 없애는 값이라고 생각하셔도 되겠네요.
     - id: s-5700-08
       speaker: Nadia
       english: I'd rather know where I stand, so let's lock in the fixed rate.
@@ -81,7 +81,7 @@
           explanation: 얻는 것과 잃는 것을 모두 계산한 결과가 플러스라는 뜻이에요.
     - id: s-5701-03
       speaker: Hyewon
-      english: You would, so go and accept it before the end of the day.
+      english: You would, so go accept it before the end of the day.
       korean: 그렇다니까. 그러니 오늘 안에 가서 받겠다고 해.
 
 - id: d-5702
@@ -556,7 +556,7 @@
     - id: s-5707-08
       speaker: Sloane
       english: You should have one, and you can take all the time you need.
-      korean: 당연히 그래야지. 시간은 필요한 만큼 가져.
+      korean: 당연히 그래야지. 필요한 만큼 천천히 생각해.
 
 - id: d-5708
   level: B2
@@ -571,7 +571,7 @@
     - id: s-5708-01
       speaker: Adviser
       english: It's just one percent of your assets annually, so you'll barely notice it.
-      korean: 연간 자산의 1퍼센트뿐이라 거의 못 느끼실 겁니다.
+      korean: 1년에 자산의 1퍼센트뿐이라 거의 못 느끼실 겁니다.
     - id: s-5708-02
       speaker: Constance
       english: Over thirty years, wouldn't that eat up about a quarter of what I'd otherwise have?
@@ -1269,12 +1269,12 @@
       korean: 그러면 작은 신문사에서 시작하는 건 거의 불가능하겠네요?
     - id: s-5721-06
       speaker: Mom
-      english: I'm afraid so, whereas the state scholarship would leave you free to choose.
-      korean: 그럴 거야. 반면에 주립대 장학금을 받으면 자유롭게 고를 수 있지.
+      english: I'm afraid so, but the state scholarship would leave you free to choose.
+      korean: 그럴 거야. 하지만 주립대 장학금을 받으면 자유롭게 고를 수 있지.
     - id: s-5721-07
       speaker: Aiden
       english: I see the logic, but I need a few days to be upset about it.
-      korean: 이치는 알겠는데 며칠은 좀 속상해할 시간이 필요해요.
+      korean: 머리로는 알겠는데 며칠은 좀 속상해할 시간이 필요해요.
     - id: s-5721-08
       speaker: Mom
       english: Take them, and meanwhile I'll ask the school whether it'll reconsider its offer.
@@ -1547,7 +1547,7 @@
       korean: 너 출퇴근만 해도 그 두 배 가까이 될 텐데.
     - id: s-5727-07
       speaker: Nikhil
-      english: That would be twenty-five hundred a year, which cancels out the entire saving.
+      english: That would be twenty-five hundred a year, which cancels out all the savings.
       korean: 그럼 1년에 2,500달러니까 아낀 돈이 고스란히 없어지네.
     - id: s-5727-08
       speaker: Nikhil
@@ -1574,7 +1574,7 @@
       korean: 만약에 그렇다면 은행은 틀림없이 알아챌 거고 그 돈을 쓰면 절도가 될 수 있어.
     - id: s-5728-02
       speaker: Corey
-      english: In that case, I need to go and return a hypothetical motorcycle.
+      english: In that case, I need to go return a hypothetical motorcycle.
       korean: 그렇다면 가상의 오토바이를 반품하러 가야겠다.
 
 - id: d-5729

@@ -243,7 +243,7 @@
     - id: s-4504-02
       speaker: Advisor
       english: You also ended up in the health center during finals, as I recall.
-      korean: 제 기억으로는 기말고사 기간에 보건소 신세도 졌죠.
+      korean: 제 기억으로는 기말고사 기간에 학교 보건실 신세도 졌죠.
     - id: s-4504-03
       speaker: Quentin
       english: That's true, so maybe I'll take five now and leave one for the summer.
@@ -341,7 +341,7 @@
     - id: s-4506-06
       speaker: Delia
       english: The animal hospital has offered me a full-time job starting in July.
-      korean: 동물 병원에서 7월부터 종일 근무로 일하자고 했어요.
+      korean: 동물 병원에서 7월부터 풀타임으로 일해 달라고 했어요.
     - id: s-4506-07
       speaker: Delia
       english: I'd find out whether I'm cut out for it before committing to eight years of school.
@@ -463,7 +463,7 @@
     - id: s-4508-01
       speaker: Tae
       english: I crammed for nine hours straight, but I couldn't tell you a single thing about it now.
-      korean: 아홉 시간 내리 벼락치기했는데, 지금은 하나도 말해 줄 수가 없어.
+      korean: 아홉 시간 내리 벼락치기했는데, 지금은 하나도 기억이 안 나.
       notes:
         - phrase: crammed
           meaning: 벼락치기했다
@@ -717,7 +717,7 @@
       korean: 감동적인 얘기지만 다른 무엇을 줄여도 비슷한 사연을 듣게 될 겁니다.
     - id: s-4513-08
       speaker: Chair
-      english: Would you rather we let go of two reading specialists instead?
+      english: Would you rather we laid off two reading specialists instead?
       korean: 대신 읽기 전담 교사 두 분을 내보내는 편이 낫겠습니까?
       notes:
         - phrase: Would you rather we
@@ -1177,7 +1177,7 @@
     - id: s-4522-10
       speaker: Dr. Rhee
       english: As for me, I'd be far more disappointed if you stayed out of guilt.
-      korean: 저로 말하자면, 죄책감 때문에 남는다면 훨씬 더 실망할 거예요.
+      korean: 그리고 저는 죄책감 때문에 남는다면 훨씬 더 실망할 거예요.
       notes:
         - phrase: out of guilt
           meaning: 죄책감에서

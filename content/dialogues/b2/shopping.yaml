@@ -92,7 +92,7 @@
           explanation: 상대가 동의하는 데 필요한 조건을 떠보는 협상 표현이에요.
     - id: s-2102-01
       speaker: Renata
-      english: For a start, you could explain why this quote is higher than the ad.
+      english: For starters, you could explain why this quote is higher than the ad.
       korean: 우선 이 견적이 왜 광고보다 비싼지부터 설명해 주시죠.
     - id: s-2102-02
       speaker: Dealer
@@ -365,7 +365,7 @@
     - id: s-2106-07
       speaker: Wes
       english: You're preaching to the choir, since I wear mine until they fall apart.
-      korean: 그건 나한테 말할 필요도 없어. 난 해질 때까지 입으니까.
+      korean: 그건 나도 같은 생각이야. 난 해질 때까지 입으니까.
       notes:
         - phrase: preaching to the choir
           meaning: 이미 동의하는 사람을 설득하는
@@ -635,7 +635,7 @@
       korean: 그건 알지만 직원분이 안내한 내용이 여기 이메일에 그대로 있어요.
     - id: s-2111-09
       speaker: Designer
-      english: So you do. Well, that puts things in a rather different light.
+      english: So you do. Well, that puts things in a very different light.
       korean: 정말 그러네요. 그렇다면 이야기가 좀 달라지죠.
       notes:
         - phrase: So you do
@@ -1365,7 +1365,7 @@
       korean: 버튼도 못 찾겠고 아기는 이미 떨어뜨린 것 같아.
     - id: s-2125-09
       speaker: Salesman
-      english: The cheaper one does fold with one hand, so let me go and get it.
+      english: The cheaper one does fold with one hand, so let me go get it.
       korean: 저렴한 쪽은 한 손으로 접히니까 가져와 보겠습니다.
 
 - id: d-2126

@@ -43,7 +43,7 @@
     - id: s-6500-06
       speaker: Junseo
       english: We all got good grades, but at the expense of our curiosity.
-      korean: 모두 성적은 좋았지만 호기심을 희생한 대가였습니다.
+      korean: 모두 성적은 좋았지만 그 대가로 호기심을 잃었습니다.
       notes:
         - phrase: at the expense of
           meaning: ~을 희생하여
@@ -128,7 +128,7 @@
       korean: 왜 약사가 됐는지 말하되 일어나지 않은 일을 하나 넣어 보세요.
     - id: s-6502-07
       speaker: Minkyu
-      english: If my father hadn't fallen ill, I might have gone into architecture instead.
+      english: If my father hadn't gotten sick, I might have gone into architecture instead.
       korean: 아버지가 편찮으시지 않았다면 저는 건축 쪽으로 갔을지도 몰라요.
       notes:
         - phrase: might have gone into
@@ -211,7 +211,7 @@
     - id: s-6504-01
       speaker: Examiner
       english: Would you describe yourself as a punctual person?
-      korean: 본인이 시간을 잘 지키는 사람이라고 하겠어요?
+      korean: 본인이 시간을 잘 지키는 사람이라고 생각하나요?
     - id: s-6504-02
       speaker: Hyunjin
       english: Almost to a fault, since I'd rather wait half an hour than keep someone waiting.
@@ -299,7 +299,7 @@
     - id: s-6504-17
       speaker: Hyunjin
       english: It is, and these days I'm the one who mails the boxes.
-      korean: 있고, 요즘은 제가 상자를 부치는 사람입니다.
+      korean: 네, 있습니다. 요즘은 제가 상자를 부칩니다.
     - id: s-6504-18
       speaker: Examiner
       english: Let's consider the topic more broadly, starting with whether people are less patient now.
@@ -331,7 +331,7 @@
     - id: s-6504-23
       speaker: Hyunjin
       english: The danger comes when we expect the same speed from things that can't be rushed.
-      korean: 위험은 서두를 수 없는 일에까지 같은 속도를 기대할 때 생깁니다.
+      korean: 서두를 수 없는 일에까지 같은 속도를 기대할 때 위험해집니다.
     - id: s-6504-24
       speaker: Examiner
       english: What sort of things do you have in mind?
@@ -363,7 +363,7 @@
     - id: s-6504-30
       speaker: Hyunjin
       english: That's a fair point, so they'd need an adult who keeps watering the tree.
-      korean: 타당한 지적이고, 그래서 나무에 계속 물을 주는 어른이 필요할 겁니다.
+      korean: 타당한 지적입니다. 그래서 나무에 계속 물을 주는 어른이 필요할 겁니다.
     - id: s-6504-31
       speaker: Hyunjin
       english: Ultimately, I think we learn patience by watching someone else show it.
@@ -386,7 +386,7 @@
     - id: s-6505-00
       speaker: Sangmin
       english: It was raining cats and dogs, but I was over the moon and cool as a cucumber.
-      korean: 비가 억수같이 쏟아졌지만 저는 하늘을 날 듯 기뻤고 태연자약했어요.
+      korean: 비가 억수같이 쏟아졌지만 저는 하늘을 날 듯이 기뻤고 태연자약했어요.
     - id: s-6505-01
       speaker: Tutor
       english: That's three idioms in one breath, and I still have no idea what happened.
@@ -491,12 +491,12 @@
       korean: 경쟁사가 30퍼센트를 더 준다고 하기 전까지는 그렇게 말하기 쉽죠.
     - id: s-6507-05
       speaker: Doyoon
-      english: Funnily enough, I turned down an offer like that because I trusted my manager.
+      english: Oddly enough, I turned down an offer like that because I trusted my manager.
       korean: 공교롭게도 저는 상사를 믿어서 그런 제안을 거절한 적이 있어요.
     - id: s-6507-06
       speaker: Matteo
-      english: Really, what did your manager do to earn that kind of loyalty?
-      korean: 정말요, 상사가 어떻게 했길래 그런 의리를 얻었나요?
+      english: Really? What did your manager do to earn that kind of loyalty?
+      korean: 정말요? 상사가 어떻게 했길래 그렇게까지 의리를 지켰어요?
     - id: s-6507-07
       speaker: Doyoon
       english: She took the blame when things went wrong and gave us the credit otherwise.
@@ -552,7 +552,7 @@
     - id: s-6507-16
       speaker: Examiner
       english: That's perfectly acceptable, and we'll leave it there.
-      korean: 그래도 전혀 문제없고, 여기까지 하겠습니다.
+      korean: 그래도 전혀 문제없습니다. 여기까지 하겠습니다.
 
 - id: d-6508
   level: B2
@@ -594,7 +594,7 @@
     - id: s-6509-01
       speaker: Jiwoo
       english: Thanks for seeing me, and I should say that I have no complaints about the teacher.
-      korean: 시간 내 주셔서 고맙고, 선생님께는 아무 불만이 없다는 것부터 말씀드릴게요.
+      korean: 시간 내 주셔서 감사합니다. 강사님께는 아무 불만이 없다는 것부터 말씀드릴게요.
     - id: s-6509-02
       speaker: Jiwoo
       english: My concern is that I signed up specifically because the course was in person.
@@ -613,7 +613,7 @@
       korean: 그럴지도 모르지만 온라인 강좌는 200달러 더 싸게 파시잖아요.
     - id: s-6509-05
       speaker: Jiwoo
-      english: It seems only fair that you should refund the difference.
+      english: It seems only fair that you refund the difference.
       korean: 차액은 환불해 주시는 게 마땅해 보여요.
       notes:
         - phrase: only fair
@@ -660,7 +660,7 @@
   sentences:
     - id: s-6510-00
       speaker: Hyejin
-      english: Be straight with me, is my accent what's holding my score back?
+      english: Be straight with me. Is my accent what's holding my score back?
       korean: 솔직히 말해 주세요, 제 점수의 발목을 잡는 게 억양인가요?
       notes:
         - phrase: holding my score back
@@ -681,7 +681,7 @@
     - id: s-6510-03
       speaker: Coach
       english: Your R is fine, but you give every word exactly the same weight.
-      korean: R은 괜찮은데 모든 단어에 똑같은 무게를 실으세요.
+      korean: R은 괜찮은데 모든 단어에 똑같이 힘을 주고 계세요.
     - id: s-6510-04
       speaker: Coach
       english: Listeners rely on stress to work out which part of the sentence matters.
@@ -752,7 +752,7 @@
     - id: s-6511-08
       speaker: Nayoung
       english: His neighbor, on the other hand, went by his track record and got it right.
-      korean: 반면 이웃은 그의 과거 전적을 기준으로 삼아 맞혔습니다.
+      korean: 반면 이웃은 교수의 과거 전력을 기준으로 삼아 맞혔습니다.
       notes:
         - phrase: track record
           meaning: 지금까지의 실적
@@ -763,7 +763,7 @@
       korean: 여기서 알 수 있는 것은 좋은 의도보다 과거 경험이 더 나은 길잡이라는 점입니다.
     - id: s-6511-10
       speaker: Examiner
-      english: Thank you, the next question will begin in a moment.
+      english: Thank you. The next question will begin in a moment.
       korean: 고맙습니다, 잠시 후 다음 문제가 시작됩니다.
 
 - id: d-6512
@@ -778,12 +778,12 @@
       korean: 요즘 젊은 사람들은 독서에 전혀 관심이 없습니다.
     - id: s-6512-01
       speaker: Examiner
-      english: That's quite a strong claim, so would you say it applies to all of them?
-      korean: 꽤 강한 주장인데, 모두에게 해당한다고 하겠어요?
+      english: That's a pretty strong claim. Would you say it applies to all of them?
+      korean: 꽤 강한 주장인데, 모두에게 해당한다고 보나요?
     - id: s-6512-02
       speaker: Taewoo
       english: On second thought, that was a sweeping generalization, so let me qualify it.
-      korean: 다시 생각하니 지나친 일반화였으므로 단서를 달겠습니다.
+      korean: 다시 생각하니 지나친 일반화였네요. 단서를 좀 달겠습니다.
       notes:
         - phrase: a sweeping generalization
           meaning: 지나친 일반화
@@ -916,7 +916,7 @@
     - id: s-6515-00
       speaker: Eunchae
       english: My grandmother was very, oh, the word is on the tip of my tongue.
-      korean: 저희 할머니는 아주, 아, 그 단어가 혀끝에서 맴돕니다.
+      korean: 저희 할머니는 아주, 아, 그 단어가 입안에서만 맴도네요.
       notes:
         - phrase: the tip of my tongue
           meaning: 생각날 듯 말 듯한
@@ -932,10 +932,10 @@
     - id: s-6515-03
       speaker: Eunchae
       english: Thrifty, that's it, and some of that has rubbed off on me.
-      korean: 알뜰하다, 그겁니다, 그리고 그런 면이 저에게도 좀 옮았습니다.
+      korean: 맞아요, '알뜰하다'입니다. 저도 그런 면을 좀 닮게 됐습니다.
       notes:
         - phrase: rubbed off on me
-          meaning: 내게 옮았다
+          meaning: 나도 닮게 됐다
           explanation: 가까이 지내다 보니 습관이나 성격을 닮게 됐다는 뜻이에요.
 
 - id: d-6516
@@ -1066,7 +1066,7 @@
     - id: s-6517-13
       speaker: Coach
       english: That's the strongest thing you've said all month, on either side.
-      korean: 어느 쪽이든 이번 달에 하신 말 중 가장 강력해요.
+      korean: 어느 쪽이든 이번 달에 하신 말 중 가장 설득력 있어요.
     - id: s-6517-14
       speaker: Seulgi
       english: The annoying part is that I'm no longer sure what I think.
@@ -1168,7 +1168,7 @@
     - id: s-6519-07
       speaker: Examiner
       english: And do you believe that was something she had to learn?
-      korean: 그것이 그분이 배워야 했던 것이라고 생각하나요?
+      korean: 그분도 그걸 배워서 익혀야 했다고 생각하나요?
     - id: s-6519-08
       speaker: Hyerim
       english: By her own account, she was hopeless at it for the first five years.
@@ -1176,7 +1176,7 @@
     - id: s-6519-09
       speaker: Examiner
       english: What does that suggest about how organizations should choose their managers?
-      korean: 그것은 조직이 관리자를 뽑는 방식에 대해 무엇을 시사하나요?
+      korean: 그렇다면 조직은 관리자를 어떻게 뽑아야 한다는 뜻일까요?
     - id: s-6519-10
       speaker: Hyerim
       english: They should rely less on interviews and ask the people who've worked under each candidate.
@@ -1242,7 +1242,7 @@
     - id: s-6521-00
       speaker: Examiner
       english: How would you define success, in just a sentence or two?
-      korean: 성공을 한두 문장으로 어떻게 정의하겠어요?
+      korean: 성공을 한두 문장으로 어떻게 정의하시겠어요?
     - id: s-6521-01
       speaker: Jungmin
       english: For me, it boils down to having control over how I spend my days.
@@ -1277,7 +1277,7 @@
     - id: s-6522-01
       speaker: Examiner
       english: Listen to a student's reaction, and then report his opinion and his reasons.
-      korean: 한 학생의 반응을 듣고 그의 의견과 이유를 전달하세요.
+      korean: 한 학생의 반응을 듣고 그 학생의 의견과 이유를 전달하세요.
     - id: s-6522-02
       speaker: Student
       english: They counted visitors during the first week of classes, when nobody has anything due.
@@ -1446,7 +1446,7 @@
     - id: s-6525-08
       speaker: Examiner
       english: If you were in charge, what would you do differently?
-      korean: 본인이 책임자라면 무엇을 다르게 하겠어요?
+      korean: 본인이 책임자라면 무엇을 다르게 하시겠어요?
     - id: s-6525-09
       speaker: Donghyun
       english: I'd set money aside in good years to keep people on through the bad ones.
@@ -1489,7 +1489,7 @@
     - id: s-6526-04
       speaker: Ahyoung
       english: Admittedly, yes, and we're remarkably good at fooling ourselves about our motives.
-      korean: 인정하건대 그렇고, 우리는 자기 동기에 대해 스스로를 속이는 데 놀랄 만큼 능합니다.
+      korean: 솔직히 그건 맞습니다. 사람은 자기 동기를 두고도 놀랄 만큼 스스로를 잘 속입니다.
       notes:
         - phrase: Admittedly
           meaning: 인정하건대
@@ -1555,7 +1555,7 @@
     - id: s-6528-03
       speaker: Sihoon
       english: A gym would be popular, but mainly among people who already exercise.
-      korean: 체육관은 인기가 있겠지만 주로 이미 운동하는 사람들 사이에서일 것입니다.
+      korean: 체육관은 인기가 있겠지만 주로 이미 운동하는 사람들만 반길 것입니다.
     - id: s-6528-04
       speaker: Examiner
       english: What if employees improve their skills and then leave for better jobs?
@@ -1661,7 +1661,7 @@
     - id: s-6530-03
       speaker: Examiner
       english: What would a learner gain that a perfect translation couldn't provide?
-      korean: 완벽한 번역이 줄 수 없는 무엇을 학습자가 얻게 될까요?
+      korean: 직접 배우면 완벽한 번역으로도 얻을 수 없는 어떤 걸 얻게 될까요?
     - id: s-6530-04
       speaker: Rahee
       english: The effort itself tells the other person that they were worth the trouble.
@@ -1688,7 +1688,7 @@
     - id: s-6531-01
       speaker: Namho
       english: I'm not sure I accept the premise, if you don't mind my saying so.
-      korean: 이렇게 말씀드려도 된다면, 저는 그 전제에 선뜻 동의하기 어렵습니다.
+      korean: 이런 말씀 드려도 될지 모르겠지만, 저는 그 전제에 선뜻 동의하기 어렵습니다.
       notes:
         - phrase: accept the premise
           meaning: 전제를 받아들이다
@@ -1700,4 +1700,4 @@
     - id: s-6531-03
       speaker: Namho
       english: But watch what happens when someone faints, and you'll see a dozen people rush over.
-      korean: 하지만 누가 쓰러졌을 때 어떻게 되는지 보시면 열 명 넘게 달려오는 걸 보실 겁니다.
+      korean: 하지만 누가 쓰러졌을 때 어떻게 되는지 보십시오. 열 명 넘게 달려올 겁니다.

@@ -500,7 +500,7 @@
     - id: s-0044-04
       speaker: Ingrid
       english: I went down that road with photography, and I haven't touched a camera since.
-      korean: 사진으로 그 길을 가 봤는데, 그 뒤로 카메라는 손도 안 대.
+      korean: 사진으로 이미 그렇게 해 봤는데, 그 뒤로 카메라는 손도 안 대.
       notes:
         - phrase: went down that road
           meaning: 그런 선택을 해 봤다
@@ -688,7 +688,7 @@
     - id: s-0048-04
       speaker: Sena
       english: A simple yes would have done, though she must have found it charming.
-      korean: 그냥 네 한마디면 됐지, 그래도 분명 귀엽게 보셨을 거야.
+      korean: 그냥 '네' 한마디면 됐지, 그래도 분명 귀엽게 보셨을 거야.
       notes:
         - phrase: would have done
           meaning: ~이면 충분했을 것이다

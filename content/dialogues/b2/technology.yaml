@@ -172,7 +172,7 @@
     - id: s-6103-04
       speaker: Cormac
       english: In fairness, the two look identical, and I've nearly done it myself.
-      korean: 공정하게 말하면 둘이 똑같이 생겨서 저도 그럴 뻔한 적이 있어요.
+      korean: 따지고 보면 둘이 똑같이 생겨서 저도 그럴 뻔한 적이 있어요.
       notes:
         - phrase: In fairness
           meaning: 공정하게 말하자면
@@ -180,7 +180,7 @@
     - id: s-6103-05
       speaker: Anjali
       english: So it was an accident waiting to happen, and Seth happened to be there.
-      korean: 그러니까 언젠가 터질 사고였고 마침 세스가 그 자리에 있었던 거네요.
+      korean: 그러니까 언젠가 터질 사고였고 마침 세스 씨가 그 자리에 있었던 거네요.
       notes:
         - phrase: an accident waiting to happen
           meaning: 언젠가 터질 사고
@@ -232,7 +232,7 @@
     - id: s-6103-15
       speaker: Anjali
       english: Good, and I'd like you to lead that, since you now know it best.
-      korean: 좋아요, 이제 제일 잘 아는 분이니 그건 세스가 맡아 줬으면 해요.
+      korean: 좋아요, 이제 제일 잘 아는 분이니 그건 세스 씨가 맡아 줬으면 해요.
     - id: s-6103-16
       speaker: Seth
       english: I'll have new instructions ready for review by the end of the week.
@@ -263,7 +263,7 @@
     - id: s-6104-03
       speaker: Rashid
       english: These days I let other people pay while the company works out the kinks.
-      korean: 요즘은 회사가 자잘한 문제를 잡는 동안 돈은 남들이 내게 둬.
+      korean: 요즘은 회사가 자잘한 문제를 잡는 동안에는 돈은 남들이 내게 둬.
       notes:
         - phrase: works out the kinks
           meaning: 초기 결함을 바로잡다
@@ -544,7 +544,7 @@
   sentences:
     - id: s-6110-00
       speaker: Founder
-      english: Bear with me, the robot was folding towels flawlessly an hour ago.
+      english: Bear with me. The robot was folding towels flawlessly an hour ago.
       korean: 잠시만 양해해 주세요, 한 시간 전만 해도 로봇이 수건을 완벽하게 갰거든요.
       notes:
         - phrase: Bear with me
@@ -564,8 +564,8 @@
           explanation: 예상 못 한 요인이 판단이나 리듬을 흐트러뜨릴 때 써요.
     - id: s-6110-03
       speaker: Investor
-      english: I appreciate the straight answer, so come back when it's one in fifty.
-      korean: 솔직한 답변 고맙고, 쉰 번에 한 번이 되면 다시 오세요.
+      english: I appreciate the straight answer. Come back when it's one in fifty.
+      korean: 솔직한 답변 고맙습니다. 쉰 번에 한 번이 되면 다시 오세요.
 
 - id: d-6111
   level: B2
@@ -671,7 +671,7 @@
     - id: s-6112-00
       speaker: Alistair
       english: This cable cost two hundred dollars, but the difference is night and day.
-      korean: 이 케이블이 200달러짜리인데 차이가 하늘과 땅이야.
+      korean: 이 케이블이 200달러짜리인데 소리가 하늘과 땅 차이야.
       notes:
         - phrase: night and day
           meaning: 천지 차이
@@ -679,7 +679,7 @@
     - id: s-6112-01
       speaker: Rina
       english: Would you say it sounds especially good right now?
-      korean: 지금 소리가 특히 좋다고 할 수 있겠어?
+      korean: 지금 소리가 특히 좋은 것 같아?
     - id: s-6112-02
       speaker: Alistair
       english: Absolutely, you can practically hear the singer breathing between the lines.
@@ -800,7 +800,7 @@
       korean: 요즘은 점수가 몇 점 나올지 걱정하느라 뜬눈으로 누워 있어.
     - id: s-6114-05
       speaker: Liesel
-      english: Doesn't that rather defeat the purpose of wearing it?
+      english: Doesn't that kind of defeat the purpose of wearing it?
       korean: 그러면 그걸 끼는 의미가 없어지는 거 아냐?
       notes:
         - phrase: defeat the purpose
@@ -899,7 +899,7 @@
     - id: s-6116-09
       speaker: Engineer
       english: And Doris has started leaving cruise brochures on her desk.
-      korean: 그리고 도리스가 책상에 크루즈 여행 안내서를 두기 시작했어요.
+      korean: 그리고 도리스 씨가 책상에 크루즈 여행 안내서를 두기 시작했어요.
     - id: s-6116-10
       speaker: Director
       english: Now that is the first argument that genuinely keeps me up at night.
@@ -943,7 +943,7 @@
     - id: s-6116-16
       speaker: Director
       english: Start there, and have Doris explain everything to you as you go.
-      korean: 거기서 시작하고, 진행하면서 도리스한테 전부 설명을 들으세요.
+      korean: 거기서 시작하고, 진행하면서 도리스 씨한테 전부 설명을 들으세요.
 
 - id: d-6117
   level: B2
@@ -1170,7 +1170,7 @@
     - id: s-6121-03
       speaker: Dolores
       english: Show me one without the bells and whistles that'll just stay cold for twenty years.
-      korean: 잡다한 기능 없이 20년 동안 시원하기만 할 걸로 보여 주세요.
+      korean: 잡다한 기능 없이 20년 동안 냉장만 잘되는 걸로 보여 주세요.
       notes:
         - phrase: bells and whistles
           meaning: 없어도 되는 부가 기능
@@ -1201,11 +1201,11 @@
     - id: s-6122-03
       speaker: Imogen
       english: Please tell me at least a few of them are paying you.
-      korean: 그중 몇 군데라도 돈을 내고 있다고 말해 줘.
+      korean: 그래도 그중 몇 군데는 돈을 내고 있겠지?
     - id: s-6122-04
       speaker: Taesung
       english: Not a cent, though one bank did give me a deadline this morning.
-      korean: 한 푼도 안 내, 오늘 아침에 어느 은행이 마감 기한은 주더라만.
+      korean: 한 푼도 안 내, 오늘 아침에 어느 은행이 마감 기한은 정해 주더라.
     - id: s-6122-05
       speaker: Imogen
       english: They've got some nerve, treating a volunteer like an employee.

@@ -200,10 +200,10 @@
     - id: s-2903-04
       speaker: Giulia
       english: Don't take it personally. No single visitor is the problem.
-      korean: 기분 상해하지는 마세요. 여행객 한 사람 한 사람이 문제인 건 아니니까요.
+      korean: 기분 나쁘게 듣지는 마세요. 여행객 한 사람 한 사람이 문제인 건 아니니까요.
       notes:
         - phrase: take it personally
-          meaning: 자기 탓으로 받아들이다
+          meaning: 자기를 향한 비난으로 받아들이다
           explanation: 비판이 상대 개인을 향한 게 아니라고 할 때 Don't와 함께 써요.
     - id: s-2903-05
       speaker: Hyunwoo
@@ -342,7 +342,7 @@
     - id: s-2905-01
       speaker: Dahye
       english: We only have six days in Rome, and I want to make the most of them.
-      korean: 로마에 엿새밖에 없는데 최대한 알차게 보내고 싶어.
+      korean: 로마에 있을 날이 엿새뿐이라 최대한 알차게 보내고 싶어.
       notes:
         - phrase: make the most of
           meaning: ~을 최대한 활용하다
@@ -476,7 +476,7 @@
     - id: s-2907-09
       speaker: Reid
       english: Why didn't either of you stop me three villas ago?
-      korean: 왜 둘 다 빌라 세 개 보기 전에 날 안 말렸어?
+      korean: 빌라를 세 개나 더 보도록 왜 둘 다 날 안 말렸어?
     - id: s-2907-10
       speaker: Morgan
       english: You were so excited that nobody had the heart to.
@@ -1120,7 +1120,7 @@
     - id: s-2919-07
       speaker: Lorraine
       english: I only have three days here, and I'm not about to spend one in a conference room.
-      korean: 여기 사흘밖에 없는데 그중 하루를 회의실에서 보낼 생각은 없어요.
+      korean: 여기 있을 날이 사흘뿐인데 그중 하루를 회의실에서 보낼 생각은 없어요.
     - id: s-2919-08
       speaker: Promoter
       english: Well, you can't blame me for trying.
@@ -1174,7 +1174,7 @@
     - id: s-2921-02
       speaker: Helen
       english: I see where you're coming from, but the survivors fought to keep it open.
-      korean: 무슨 마음인지는 알겠는데, 생존자들이 그곳을 공개하려고 싸웠잖아.
+      korean: 무슨 마음인지는 알겠는데, 생존자들이 그곳을 계속 열어 두려고 싸웠잖아.
       notes:
         - phrase: where you're coming from
           meaning: 왜 그렇게 생각하는지

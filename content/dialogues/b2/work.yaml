@@ -93,7 +93,7 @@
     - id: s-2502-02
       speaker: Dominic
       english: On two units out of three hundred, just to put that in perspective.
-      korean: 정확히 짚고 가자면 삼백 대 중에 두 대입니다.
+      korean: 전체로 보자면 삼백 대 중에 두 대입니다.
       notes:
         - phrase: put that in perspective
           meaning: 전체 맥락에서 보다
@@ -1386,7 +1386,7 @@
     - id: s-2525-08
       speaker: Tristan
       english: Not exactly, since she shields us from as much as she can.
-      korean: 꼭 그렇진 않아요. 팀장님은 막아 줄 수 있는 만큼 막아 주세요.
+      korean: 꼭 그렇진 않아요. 팀장님은 최대한 저희를 막아 주시거든요.
     - id: s-2525-09
       speaker: Tristan
       english: It boils down to the fact that senior management changes direction every month.
