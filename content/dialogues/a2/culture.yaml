@@ -215,7 +215,7 @@
           explanation: 새집을 따뜻하게 데운다는 말로, 뒤에 party나 gift를 붙여요.
     - id: s-7103-05
       speaker: Gunwoo
-      english: It rolls out easily, so your life will, too.
+      english: It unrolls smoothly, so your life will go smoothly, too.
       korean: 술술 풀리니까 네 일도 술술 풀리라는 거지.
     - id: s-7103-06
       speaker: Brooke
@@ -1115,7 +1115,7 @@
     - id: s-7120-16
       speaker: Ellie
       english: Is that why Grandma puts garlic in everything?
-      korean: 그래서 할머니가 아무 데나 마늘을 넣으시는 거예요?
+      korean: 그래서 할머니가 음식마다 마늘을 넣으시는 거예요?
     - id: s-7120-17
       speaker: Dad
       english: You can ask her tomorrow. Sleep tight.
@@ -1211,7 +1211,7 @@
       korean: 탈을 쓰면 농부도 무슨 말이든 할 수 있었죠.
     - id: s-7123-04
       speaker: Phoebe
-      english: Your mask seemed to change its face.
+      english: The face on your mask seemed to change.
       korean: 탈 표정이 바뀌는 것 같던데요.
     - id: s-7123-05
       speaker: Dancer
@@ -1424,7 +1424,7 @@
     - id: s-7127-07
       speaker: Kelsey
       english: Dad, you shout at football on TV every Sunday.
-      korean: 아빠도 일요일마다 TV 미식축구에 대고 소리 지르잖아요.
+      korean: 아빠도 일요일마다 TV 미식축구에 대고 소리 지르시잖아요.
     - id: s-7127-08
       speaker: Dad
       english: What time should I pick you up?

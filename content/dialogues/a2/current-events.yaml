@@ -316,7 +316,7 @@
   sentences:
     - id: s-6706-00
       speaker: Teacher
-      english: Why did you join the city's screen class?
+      english: Why did you join the city's kiosk class?
       korean: 시에서 하는 키오스크 수업은 왜 신청하셨어요?
     - id: s-6706-01
       speaker: Harold
@@ -760,7 +760,7 @@
           explanation: 일상에서는 newspaper를 이렇게 줄여 말해요.
     - id: s-6714-01
       speaker: Miguel
-      english: Yes, they're closing small banks all over the country.
+      english: Yes, they're closing small branches all over the country.
       korean: 네, 전국에서 작은 지점들을 닫고 있대요.
     - id: s-6714-02
       speaker: Edna
@@ -784,8 +784,8 @@
           explanation: 이 뜻일 때는 a도 s도 붙이지 않아요.
     - id: s-6714-06
       speaker: Edna
-      english: The next bank is forty minutes away.
-      korean: 다음 은행은 40분이나 가야 해요.
+      english: The next closest bank is forty minutes away.
+      korean: 그다음으로 가까운 은행은 40분이나 가야 해요.
     - id: s-6714-07
       speaker: Miguel
       english: I'll go on Mondays, so I can give you a ride.
@@ -944,7 +944,7 @@
           explanation: away를 빼면 그냥 '던지다'가 돼요.
     - id: s-6718-02
       speaker: Jae
-      english: I don't. I put mine in the clothing box.
+      english: I don't. I put mine in the donation bin.
       korean: 난 안 그래. 의류 수거함에 넣어.
     - id: s-6718-03
       speaker: Simone
@@ -952,7 +952,7 @@
       korean: 그중 상당수가 다른 나라로 가.
     - id: s-6718-04
       speaker: Simone
-      english: And many end up in huge hills of trash.
+      english: And many end up in huge mountains of trash.
       korean: 그리고 많은 옷이 결국 거대한 쓰레기 산에 쌓여.
       notes:
         - phrase: end up in
@@ -1020,7 +1020,7 @@
     - id: s-6719-06
       speaker: Grandpa
       english: No, but the city gave me a free bus card.
-      korean: 그래도 시에서 공짜 교통카드를 주더라.
+      korean: 쉽진 않았지. 그래도 시에서 공짜 교통카드를 주더라.
     - id: s-6719-07
       speaker: Maya
       english: How do you like the bus?
@@ -1238,7 +1238,7 @@
   sentences:
     - id: s-6724-00
       speaker: Rob
-      english: We ordered one dinner and got eleven plastic boxes.
+      english: We ordered one dinner and got eleven plastic containers.
       korean: 저녁 한 끼 시켰는데 플라스틱 용기가 열한 개야.
     - id: s-6724-01
       speaker: Eunji
@@ -1297,7 +1297,7 @@
       korean: 세 마리는 제 사무실에서 자요.
     - id: s-6725-06
       speaker: Host
-      english: Some of our listeners can't keep a dog.
+      english: Some of our listeners can't have a dog.
       korean: 개를 키울 수 없는 청취자분들도 계신데요.
     - id: s-6725-07
       speaker: Host

@@ -285,8 +285,8 @@
   sentences:
     - id: s-3105-00
       speaker: Jiwon
-      english: How do I tell the driver to stop? I can't find a button.
-      korean: 내린다고 어떻게 알려요? 벨을 못 찾겠어요.
+      english: How do I tell the driver to stop? There's no button.
+      korean: 기사님께 세워 달라고 어떻게 알려요? 벨이 없는데요.
     - id: s-3105-01
       speaker: Man
       english: Pull the cord above the window.
@@ -831,12 +831,12 @@
   sentences:
     - id: s-3115-00
       speaker: Leah
-      english: How long has that orange light been on?
-      korean: 저 주황색 불 언제부터 켜져 있었어?
+      english: When did that orange light come on?
+      korean: 저 주황색 불 언제 들어왔어?
     - id: s-3115-01
       speaker: Dustin
-      english: Since yesterday, but don't worry.
-      korean: 어제부터, 근데 걱정 마.
+      english: Yesterday, but don't worry.
+      korean: 어제, 근데 걱정 마.
     - id: s-3115-02
       speaker: Leah
       english: We're going to run out of gas!
@@ -1568,7 +1568,7 @@
       korean: 기차역 가는 길이 이쪽 맞나요?
     - id: s-3130-01
       speaker: Student
-      english: Yes, but this road goes all around the college.
+      english: Yes, but this road goes all the way around the college.
       korean: 네, 근데 이 길은 대학을 빙 돌아가요.
     - id: s-3130-02
       speaker: Harvey

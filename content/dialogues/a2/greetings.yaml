@@ -380,7 +380,7 @@
           explanation: 기간을 주어로 하고 fast나 slowly를 붙여 말해요.
     - id: s-1106-02
       speaker: Owner
-      english: You couldn't even break an egg at first.
+      english: You couldn't even crack an egg at first.
       korean: 처음엔 달걀도 제대로 못 깼는데.
     - id: s-1106-03
       speaker: Felipe
@@ -945,7 +945,7 @@
       korean: 네, 아들이 거기서 영어를 가르쳐요.
     - id: s-1117-05
       speaker: Gloria
-      english: I haven't seen him for a year.
+      english: I haven't seen him in a year.
       korean: 1년 동안 못 봤어요.
     - id: s-1117-06
       speaker: Insu
@@ -1486,7 +1486,7 @@
       korean: 그렇군요. 반려동물 키우세요?
     - id: s-1128-08
       speaker: Carrie
-      english: I have a turtle, and he's thirty one.
+      english: I have a turtle, and he's thirty-one.
       korean: 거북이가 있는데, 걔는 서른한 살이에요.
 
 - id: d-1129

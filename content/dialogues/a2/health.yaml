@@ -202,7 +202,7 @@
           explanation: 영어에서는 약을 주어로 삼아 'make + 사람 + 형용사'로 말해요.
     - id: s-3504-01
       speaker: Pharmacist
-      english: Yes, that one is for the night.
+      english: Yes, that one is for nighttime.
       korean: 네, 그건 밤에 먹는 약이에요.
     - id: s-3504-02
       speaker: Bora
@@ -446,7 +446,7 @@
           explanation: 무섭다는 뜻이 아니라 No를 공손하게 말하는 방법이에요.
     - id: s-3508-03
       speaker: Walt
-      english: Then give me your earliest time, please.
+      english: Then give me your earliest appointment, please.
       korean: 그럼 제일 이른 시간으로 잡아 주세요.
 
 - id: d-3509
@@ -541,7 +541,7 @@
     - id: s-3510-04
       speaker: Doctor
       english: Then you need to rest your voice.
-      korean: 그럼 목을 쉬게 해 주셔야 해요.
+      korean: 그럼 목을 쓰지 말고 쉬셔야 해요.
     - id: s-3510-05
       speaker: Lena
       english: Is it okay if I whisper?

@@ -359,7 +359,7 @@
       notes:
         - phrase: by myself
           meaning: 혼자서
-          explanation: alone과 뜻은 같지만 외롭다는 느낌이 덜해요.
+          explanation: 동행이 없다는 뜻으로 alone과 바꿔 쓸 수 있어요. 남의 도움 없이 했다고 할 때도 써요.
     - id: s-5104-07
       speaker: Sujin
       english: I always feel better after I sing.
@@ -1293,7 +1293,7 @@
     - id: s-5122-06
       speaker: Ahmed
       english: A little, but it's the best kind of sad.
-      korean: 조금요, 그래도 제일 좋은 종류의 슬픔이에요.
+      korean: 조금요, 그래도 그만큼 기분 좋은 슬픔도 없죠.
     - id: s-5122-07
       speaker: Bonnie
       english: Do they need any more help?

@@ -845,7 +845,7 @@
     - id: s-5514-04
       speaker: Dolores
       english: Oh, I looked everywhere for that!
-      korean: 어머, 그거 온 데를 다 찾았었는데!
+      korean: 어머, 그거 찾으려고 안 뒤진 데가 없는데!
 
 - id: d-5515
   level: A2
@@ -918,7 +918,7 @@
           explanation: 은행 이야기에서는 균형이 아니라 계좌에 남은 돈이에요.
     - id: s-5516-01
       speaker: Elliot
-      english: Give me your phone. I'll look for you.
+      english: Give me your phone. I'll check for you.
       korean: 휴대폰 줘 봐. 내가 대신 봐 줄게.
     - id: s-5516-02
       speaker: Wanda
@@ -1306,8 +1306,8 @@
       korean: 나도 화요일에 너한테 줬고.
     - id: s-5524-05
       speaker: Freya
-      english: This is serious. We need a rule for late people.
-      korean: 심각한 문제야. 늦게 내는 사람한테는 벌칙이 있어야 해.
+      english: This is serious. We need a rule about paying late.
+      korean: 심각한 문제야. 늦게 내면 어떻게 할지 규칙이 있어야 해.
     - id: s-5524-06
       speaker: Hassan
       english: They should buy ice cream for everyone.

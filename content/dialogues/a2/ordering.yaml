@@ -34,7 +34,7 @@
       korean: 퍽퍽하지는 않을까요?
     - id: s-1500-05
       speaker: Server
-      english: Maybe a little. Medium is softer.
+      english: Maybe a little. Medium is more tender.
       korean: 조금 그럴 수도 있어요. 미디엄이 더 부드러워요.
     - id: s-1500-06
       speaker: Server
@@ -1116,7 +1116,7 @@
           explanation: 명사 뒤에 붙여서 아직 남았는지 물어요. 왼쪽과 철자가 같아요.
     - id: s-1522-01
       speaker: Attendant
-      english: Only hot dogs and cup noodles.
+      english: Only hot dogs and instant noodles.
       korean: 핫도그랑 컵라면뿐이에요.
     - id: s-1522-02
       speaker: Attendant

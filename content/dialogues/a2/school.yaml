@@ -1164,7 +1164,7 @@
     - id: s-4323-09
       speaker: Naomi
       english: Wait. Dad, you wear my cap and gown.
-      korean: 잠깐만요. 아빠가 제 학사모랑 가운 입으세요.
+      korean: 잠깐만요. 아빠가 제 학사모 쓰고 가운 입으세요.
       notes:
         - phrase: cap and gown
           meaning: 학사모와 졸업 가운

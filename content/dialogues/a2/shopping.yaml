@@ -22,8 +22,8 @@
           explanation: 교환이나 반품 때 직원이 흔히 묻는 말이에요. 문제가 있는 대상은 with 뒤에 와요.
     - id: s-1900-02
       speaker: Colin
-      english: No, it's just much too small.
-      korean: 아니요, 그냥 너무 많이 작아서요.
+      english: No, it's just way too small.
+      korean: 아니요, 그냥 너무 작아서요.
     - id: s-1900-03
       speaker: Colin
       english: My aunt still thinks I'm fifteen.
@@ -592,7 +592,7 @@
     - id: s-1911-00
       speaker: Clerk
       english: Are you finding everything okay?
-      korean: 찾으시는 건 잘 찾고 계세요?
+      korean: 물건은 잘 찾고 계세요?
       notes:
         - phrase: finding everything okay
           meaning: 찾는 데 불편이 없는

@@ -813,7 +813,7 @@
     - id: s-6314-06
       speaker: Dongha
       english: I'm a regular, so the owner knows my order.
-      korean: 단골이라 사장님이 제가 뭘 시키는지 압니다.
+      korean: 단골이라 사장님이 제가 뭘 시키는지 아십니다.
       notes:
         - phrase: a regular
           meaning: 단골손님
@@ -1200,7 +1200,7 @@
   sentences:
     - id: s-6322-00
       speaker: Examiner
-      english: Who is your favorite sports player?
+      english: Who is your favorite athlete?
       korean: 제일 좋아하는 운동선수가 누구인가요?
     - id: s-6322-01
       speaker: Kyu
@@ -1216,7 +1216,7 @@
       korean: 하지만 저희 할머니가 매일 배드민턴을 치십니다.
     - id: s-6322-03
       speaker: Kyu
-      english: She's eighty, so she's my favorite player.
+      english: She's eighty, so she's my favorite athlete.
       korean: 여든이시니까 제가 제일 좋아하는 선수는 할머니입니다.
 
 - id: d-6323
@@ -1278,7 +1278,7 @@
       korean: 간단한 요리를 하나 골라 만드는 법을 설명해 주세요.
     - id: s-6324-01
       speaker: Jihun
-      english: I'll tell you about Korean egg rolls.
+      english: I'll tell you about Korean rolled omelets.
       korean: 달걀말이에 대해 말씀드리겠습니다.
     - id: s-6324-02
       speaker: Jihun
@@ -1380,7 +1380,7 @@
       korean: 다들 그렇게 느껴. 또 알아챈 거 있어?
     - id: s-6326-02
       speaker: Roy
-      english: I said the word really fourteen times.
+      english: I said the word "really" fourteen times.
       korean: really라는 말을 열네 번 했어.
     - id: s-6326-03
       speaker: Eunbi
@@ -1478,8 +1478,8 @@
           explanation: 명사 앞에서 꾸밀 때는 minute에 s를 붙이지 않아요.
     - id: s-6328-07
       speaker: Chaewon
-      english: Lucky you! My trip takes over an hour.
-      korean: 좋으시겠어요! 저는 한 시간 넘게 걸려요.
+      english: Lucky you! My commute takes over an hour.
+      korean: 좋으시겠어요! 저는 출근에 한 시간 넘게 걸려요.
       notes:
         - phrase: Lucky you
           meaning: 좋겠어요
@@ -1521,11 +1521,11 @@
     - id: s-6330-00
       speaker: Examiner
       english: This man just retired and needs a hobby.
-      korean: 이 남자는 막 은퇴해서 취미가 필요해요.
+      korean: 이 남자분은 막 은퇴해서 취미가 필요해요.
     - id: s-6330-01
       speaker: Examiner
       english: Which of these would be best for him?
-      korean: 이 중 어느 것이 그에게 가장 좋을까요?
+      korean: 이 중 어느 것이 이분께 가장 좋을까요?
     - id: s-6330-02
       speaker: Lina
       english: In my opinion, fishing is the best choice.
@@ -1591,7 +1591,7 @@
       korean: 여권이 20분 거리에 있는 집에 있어요.
     - id: s-6331-04
       speaker: Staff
-      english: There's one open time at two thirty.
+      english: There's one opening at two thirty.
       korean: 2시 30분에 빈 시간이 하나 있어요.
     - id: s-6331-05
       speaker: Staff

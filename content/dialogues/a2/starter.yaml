@@ -475,7 +475,7 @@
     - id: s-0021-02
       speaker: Banker
       english: Is it for saving or for everyday spending?
-      korean: 저축용이세요, 생활비용이세요?
+      korean: 저축용인가요, 생활비로 쓰실 건가요?
     - id: s-0021-03
       speaker: Eunji
       english: I need it to pay my rent.

@@ -1069,7 +1069,7 @@
       notes:
         - phrase: help with
           meaning: ~을 도와주다
-          explanation: 돕는 일은 with 뒤에, 돕는 사람은 help 바로 뒤에 써요.
+          explanation: 돕는 일은 with 뒤에, 도움받는 사람은 help 바로 뒤에 써요.
     - id: s-5918-03
       speaker: Isaac
       english: Sure. Tell me what's in the fridge.
@@ -1089,7 +1089,7 @@
     - id: s-5918-06
       speaker: Isaac
       english: It says we should make fried rice.
-      korean: 볶음밥을 만들래.
+      korean: 볶음밥을 만들라고 하네.
     - id: s-5918-07
       speaker: Marla
       english: I didn't need a computer for that.

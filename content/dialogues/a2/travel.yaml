@@ -43,10 +43,10 @@
     - id: s-2700-07
       speaker: Agent
       english: Now it's exactly fifty. You're all set.
-      korean: 이제 딱 50파운드네요. 다 되셨어요.
+      korean: 이제 딱 50파운드네요. 다 됐습니다.
       notes:
         - phrase: You're all set
-          meaning: 다 되셨어요
+          meaning: 다 됐습니다
           explanation: 절차가 끝났으니 가도 된다는 뜻으로 직원들이 자주 써요.
 
 - id: d-2701
@@ -1479,7 +1479,7 @@
     - id: s-2728-00
       speaker: Sangho
       english: You left five dollars on the pillow.
-      korean: 베개 위에 5달러 놓고 왔어.
+      korean: 너 베개 위에 5달러 놓고 왔어.
     - id: s-2728-01
       speaker: Erin
       english: I did that on purpose. It's a tip.
@@ -1703,7 +1703,7 @@
     - id: s-2732-07
       speaker: Staff
       english: We start at six, so you'll be back by nine.
-      korean: 6시에 시작하니까 9시까지는 돌아오세요.
+      korean: 6시에 시작하니까 9시까지는 돌아오실 거예요.
     - id: s-2732-08
       speaker: Priya
       english: Then please save two spots for us.

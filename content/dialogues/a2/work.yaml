@@ -1466,7 +1466,7 @@
     - id: s-2329-02
       speaker: Lamar
       english: Lucky you! They have a better coffee machine.
-      korean: 좋겠다! 거기 커피 머신이 더 좋잖아요.
+      korean: 좋겠어요! 거기 커피 머신이 더 좋잖아요.
     - id: s-2329-03
       speaker: Bora
       english: Come and visit, and bring your own cup.
