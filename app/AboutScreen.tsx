@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LicenceSection } from '@/components/settings/LicenceSection';
+import { LicenceList } from '@/components/settings/LicenceList';
 import { AppLogo } from '@/components/shared/AppLogo';
 import { BackHeader } from '@/components/shared/BackHeader';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/theme';
 
@@ -17,7 +16,7 @@ export function AboutScreen(): ReactNode {
   return (
     <Column isFlexible>
       <BackHeader title={t('about.title')} />
-      <ScrollContent>
+      <LicenceList>
         <Row gap="lg">
           <AppLogo />
           <Column isFlexible>
@@ -37,8 +36,7 @@ export function AboutScreen(): ReactNode {
             {t('about.contentStatement')}
           </AppText>
         </Section>
-        <LicenceSection />
-      </ScrollContent>
+      </LicenceList>
     </Column>
   );
 }

@@ -36,6 +36,7 @@ export function SentenceList({ dialogueId }: { dialogueId: string }): ReactNode 
     <>
       <ScrollView
         {...scrollViewProps}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={styles.content}

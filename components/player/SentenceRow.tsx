@@ -60,7 +60,8 @@ export const SentenceRow = memo(function SentenceRow({
             aria-selected={isCurrent}
             accessibilityLanguage="en"
             accessibilityHint={t('player.playSentence')}
-            accessibilityActions={[{ name: 'activate' }]}
+            accessibilityActions={[{ name: 'activate', label: t('player.playSentence') }]}
+            onAccessibilityTap={playSentence}
             onAccessibilityAction={playSentence}
           >
             <SpeakerLine sentence={sentence} highlight={highlight} />

@@ -6,6 +6,7 @@ import { ButtonPair } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { recordingStopRequested, type RecordingBlocker } from '@/store/recording/slice';
 import {
@@ -24,6 +25,8 @@ const RECOVERY_THUNKS = {
 export function RecordingBlockerPanel({ blocker }: { blocker: RecordingBlocker }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const message = t(`recording.blockers.${blocker}.message`);
+  useAnnouncement(message);
   return (
     <Card padding="md">
       <Column gap="md">
@@ -34,9 +37,7 @@ export function RecordingBlockerPanel({ blocker }: { blocker: RecordingBlocker }
             color="accentText"
           />
           <Column isFlexible>
-            <AppText variant="translation" aria-live="polite">
-              {t(`recording.blockers.${blocker}.message`)}
-            </AppText>
+            <AppText variant="translation">{message}</AppText>
           </Column>
         </Row>
         <ButtonPair

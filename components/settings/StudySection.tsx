@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { SplitRow } from '@/components/ui/Layout';
@@ -20,11 +21,13 @@ export function StudySection(): ReactNode {
       <ControlRow>
         <SplitRow>
           <AppText>{t('settings.level')}</AppText>
-          <SegmentedControl
-            options={LEVELS}
-            value={settings.level}
-            onChange={(level) => updateSettings({ level })}
-          />
+          <View style={styles.levels}>
+            <SegmentedControl
+              options={LEVELS}
+              value={settings.level}
+              onChange={(level) => updateSettings({ level })}
+            />
+          </View>
         </SplitRow>
       </ControlRow>
       <ControlRow>
@@ -43,3 +46,7 @@ export function StudySection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  levels: { width: 200 },
+});

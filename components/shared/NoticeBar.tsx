@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, type BannerAction } from '@/components/ui/Banner';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
@@ -15,13 +15,11 @@ const NOTICE_DURATION_MS = 7000;
 function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const message = t(`notices.${notice.kind}`);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const dismissTimer = setTimeout(() => dispatch(noticeDismissed()), NOTICE_DURATION_MS);
     return () => clearTimeout(dismissTimer);
-  }, [dispatch, message, notice]);
+  }, [dispatch, notice]);
 
   function handlePress(): void {
     dispatch(noticeDismissed());
@@ -35,7 +33,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
     return { label: t('common.close'), icon: 'close', onPress: handlePress };
   }
 
-  return <Banner variant="inverse" message={message} action={getAction()} />;
+  return <Banner variant="inverse" message={t(`notices.${notice.kind}`)} action={getAction()} />;
 }
 
 /** Floats the current notice `bottomOffset` above its parent's bottom, on the focused screen only. */

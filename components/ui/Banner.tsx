@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 
 import { AppPressable } from './AppPressable';
@@ -33,8 +34,9 @@ interface BannerProps {
 export function Banner({ variant, icon, message, action }: BannerProps): ReactNode {
   const colors = useColors();
   const { fill, content } = VARIANTS[variant];
+  useAnnouncement(message);
   return (
-    <Row aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }]}>
+    <Row style={[styles.banner, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={18} color={content} />}
       <AppText variant="captionStrong" color={content} isScaleLimited style={styles.message}>
         {message}

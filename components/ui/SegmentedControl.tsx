@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string>({
               isScaleLimited
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.label}
             >
               {getLabel(option)}
             </AppText>
@@ -56,10 +57,11 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 50,
     height: MIN_TOUCH_SIZE,
     padding: SEGMENT_INSET,
   },
+  // On iOS, a fixed line height can make adjustsFontSizeToFit shrink the text to its minimum.
+  label: { lineHeight: undefined },
   segment: {
     flex: 1,
     alignItems: 'center',

@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,8 @@ function Backdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
     <BottomSheetBackdrop
       {...backdropProps}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />
@@ -51,6 +53,10 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps):
   if (isOpen && !isMounted) setIsMounted(true);
 
   useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  useEffect(() => {
     if (isOpen || !isMounted) return;
     sheetRef.current?.close();
     const unmountTimer = setTimeout(() => setIsMounted(false), SLIDE_ANIMATION.duration);
@@ -65,8 +71,9 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps):
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      onShow={() => AccessibilityInfo.announceForAccessibility(title)}
     >
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}

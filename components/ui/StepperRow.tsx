@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,6 +16,12 @@ interface StepperRowProps {
 
 export function StepperRow({ label, hint, value, range, onChange }: StepperRowProps): ReactNode {
   const { t } = useTranslation();
+
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
+
   return (
     <SplitRow>
       <Column style={styles.labels}>
@@ -32,13 +38,13 @@ export function StepperRow({ label, hint, value, range, onChange }: StepperRowPr
           icon="remove"
           fill="controlFill"
           disabled={value <= range.min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => changeValue(value - 1)}
         />
         <AppText
           variant="section"
           isCentered
           isScaleLimited
-          aria-live="polite"
+
           style={styles.value}
         >
           {value}
@@ -48,7 +54,7 @@ export function StepperRow({ label, hint, value, range, onChange }: StepperRowPr
           icon="add"
           fill="controlFill"
           disabled={value >= range.max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => changeValue(value + 1)}
         />
       </Row>
     </SplitRow>
