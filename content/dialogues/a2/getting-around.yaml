@@ -168,7 +168,7 @@
     - id: s-3103-06
       speaker: Driver
       english: Stay where you are, and I'll come around.
-      korean: 거기 그대로 계세요, 제가 돌아서 갈게요.
+      korean: 거기 그대로 계세요. 제가 돌아서 갈게요.
       notes:
         - phrase: Stay where you are
           meaning: 그 자리에 계세요
@@ -471,7 +471,7 @@
     - id: s-3108-09
       speaker: Driver
       english: By three ten, and I can't wait for anyone.
-      korean: 3시 10분까지요, 그리고 아무도 기다려 드릴 수 없어요.
+      korean: 3시 10분까지요. 그리고 아무도 기다려 드릴 수 없어요.
       notes:
         - phrase: By three ten
           meaning: 3시 10분까지

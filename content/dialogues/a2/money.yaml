@@ -1107,7 +1107,7 @@
     - id: s-5520-05
       speaker: Piper
       english: Five or ten dollars, but every little bit helps.
-      korean: 5달러나 10달러요, 그런데 적은 돈도 다 도움이 돼요.
+      korean: 5달러나 10달러요. 그런데 적은 돈도 다 도움이 돼요.
       notes:
         - phrase: every little bit helps
           meaning: 적은 것도 도움이 된다

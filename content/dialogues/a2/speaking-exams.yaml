@@ -389,7 +389,7 @@
     - id: s-6306-01
       speaker: Minjae
       english: Attention, shoppers, we will close in ten minutes.
-      korean: 고객 여러분께 알립니다, 10분 뒤에 영업을 마칩니다.
+      korean: 고객 여러분께 알립니다. 10분 뒤에 영업을 마칩니다.
     - id: s-6306-02
       speaker: Minjae
       english: Today, bread, milk, and eggs are on sale.

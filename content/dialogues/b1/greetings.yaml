@@ -290,7 +290,7 @@
     - id: s-1205-07
       speaker: Hyewon
       english: Let's take a picture together, and I'll send it to her tonight.
-      korean: 같이 사진 찍어요, 오늘 밤에 이모한테 보낼게요.
+      korean: 같이 사진 찍어요. 오늘 밤에 이모한테 보낼게요.
 
 - id: d-1206
   level: B1
@@ -360,7 +360,7 @@
     - id: s-1207-01
       speaker: Barber
       english: Can't complain, since people's hair keeps growing. How's the new job?
-      korean: 그럭저럭 괜찮아요, 사람들 머리는 계속 자라니까요. 새 직장은 어때요?
+      korean: 그럭저럭 괜찮아요. 사람들 머리는 계속 자라니까요. 새 직장은 어때요?
       notes:
         - phrase: Can't complain
           meaning: 그럭저럭 괜찮아요
@@ -419,7 +419,7 @@
     - id: s-1208-06
       speaker: Gail
       english: I'll leave you to it and check on the other guests.
-      korean: 그럼 두 분 얘기 나누세요, 저는 다른 손님들 좀 볼게요.
+      korean: 그럼 두 분 얘기 나누세요. 저는 다른 손님들 좀 볼게요.
       notes:
         - phrase: leave you to it
           meaning: 하던 일 하게 자리를 비키다
@@ -552,7 +552,7 @@
     - id: s-1211-07
       speaker: Wendell
       english: We all wish you the best, and your chair will be waiting.
-      korean: 모두 앞날에 좋은 일만 있길 빌어요, 앉으시던 의자는 그대로 둘게요.
+      korean: 모두 앞날에 좋은 일만 있길 빌어요. 앉으시던 의자는 그대로 둘게요.
       notes:
         - phrase: wish you the best
           meaning: 앞날의 행복을 빌다
@@ -932,7 +932,7 @@
     - id: s-1219-03
       speaker: Dr. Shah
       english: It happens all the time, and I'll pretend I didn't see that candy.
-      korean: 늘 있는 일이에요, 그 사탕은 못 본 걸로 할게요.
+      korean: 늘 있는 일이에요. 그 사탕은 못 본 걸로 할게요.
 
 - id: d-1220
   level: B1
@@ -983,7 +983,7 @@
     - id: s-1220-07
       speaker: Stefan
       english: Get settled first, and I'll go over the projects at ten.
-      korean: 먼저 자리 정리하세요, 프로젝트는 10시에 설명할게요.
+      korean: 먼저 자리 정리하세요. 프로젝트는 10시에 설명할게요.
 
 - id: d-1221
   level: B1
@@ -1677,7 +1677,7 @@
     - id: s-1234-06
       speaker: Alec
       english: I've never seen him this happy, so welcome to the family.
-      korean: 얘가 이렇게 행복해하는 건 처음 봐요, 가족이 된 걸 환영해요.
+      korean: 얘가 이렇게 행복해하는 건 처음 봐요. 가족이 된 걸 환영해요.
     - id: s-1234-07
       speaker: Rowan
       english: Thank you. I was more nervous about today than I expected.

@@ -364,7 +364,7 @@
     - id: s-1607-01
       speaker: Server
       english: Oh, you're right, it's still pink near the bone.
-      korean: 어머, 정말이네요, 뼈 근처가 아직 분홍색이에요.
+      korean: 어머, 정말이네요. 뼈 근처가 아직 분홍색이에요.
     - id: s-1607-02
       speaker: Server
       english: Have you eaten any of it yet?
@@ -780,7 +780,7 @@
     - id: s-1615-07
       speaker: Meera
       english: Wonderful. I'll have those, with some tofu if you have it.
-      korean: 잘됐네요. 그걸로 할게요, 두부가 있으면 좀 넣어 주세요.
+      korean: 잘됐네요. 그걸로 할게요. 두부가 있으면 좀 넣어 주세요.
 
 - id: d-1616
   level: B1
@@ -959,7 +959,7 @@
     - id: s-1620-00
       speaker: Server
       english: I'll leave this here, and there's no rush at all.
-      korean: 계산서 여기 두고 갈게요, 천천히 하셔도 됩니다.
+      korean: 계산서 여기 두고 갈게요. 천천히 하셔도 됩니다.
     - id: s-1620-01
       speaker: Sujin
       english: Put your wallet away, Patrick. This is my treat.
@@ -1478,7 +1478,7 @@
     - id: s-1629-03
       speaker: Tariq
       english: Then save the noodles for last, and we'll make room.
-      korean: 그럼 국수는 맨 나중에 주세요, 자리는 저희가 만들게요.
+      korean: 그럼 국수는 맨 나중에 주세요. 자리는 저희가 만들게요.
 
 - id: d-1630
   level: B1
@@ -1654,7 +1654,7 @@
     - id: s-1633-01
       speaker: Server
       english: You could get a flight, which is four small glasses.
-      korean: 샘플러로 하셔도 돼요, 작은 잔으로 네 잔이 나와요.
+      korean: 샘플러로 하셔도 돼요. 작은 잔으로 네 잔이 나와요.
       notes:
         - phrase: a flight
           meaning: 시음 세트

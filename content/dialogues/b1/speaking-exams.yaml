@@ -656,7 +656,7 @@
     - id: s-6411-06
       speaker: Coach
       english: That sounded natural, but don't overdo it.
-      korean: 자연스럽게 들렸어요, 다만 너무 많이 쓰지는 마세요.
+      korean: 자연스럽게 들렸어요. 다만 너무 많이 쓰지는 마세요.
       notes:
         - phrase: overdo it
           meaning: 지나치게 하다
@@ -942,7 +942,7 @@
     - id: s-6417-06
       speaker: Hyunsu
       english: Then take your sister in my place, and I'll cover my half.
-      korean: 그럼 저 대신 동생분을 데려가세요, 제 몫은 제가 낼게요.
+      korean: 그럼 저 대신 동생분을 데려가세요. 제 몫은 제가 낼게요.
     - id: s-6417-07
       speaker: Hyunsu
       english: Either way, I promise I'll make it up to you.

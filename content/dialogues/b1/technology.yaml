@@ -730,7 +730,7 @@
     - id: s-6013-00
       speaker: Operator
       english: This is emergency services, and your watch reported a hard fall.
-      korean: 긴급 구조 센터입니다, 시계에서 심한 낙상 신고가 들어왔어요.
+      korean: 긴급 구조 센터입니다. 시계에서 심한 낙상 신고가 들어왔어요.
     - id: s-6013-01
       speaker: Stuart
       english: I'm so sorry, it's a false alarm. I was playing volleyball.
@@ -821,7 +821,7 @@
     - id: s-6014-10
       speaker: Librarian
       english: Pull up a chair, and we'll go through them together.
-      korean: 의자 가져와 앉으세요, 같이 하나씩 살펴봐요.
+      korean: 의자 가져와 앉으세요. 같이 하나씩 살펴봐요.
 
 - id: d-6015
   level: B1
@@ -1139,7 +1139,7 @@
     - id: s-6020-15
       speaker: Desmond
       english: Probably not, but I'll run a scan when I visit.
-      korean: 아마 없었을 거예요, 그래도 제가 갔을 때 검사를 돌려 볼게요.
+      korean: 아마 없었을 거예요. 그래도 제가 갔을 때 검사를 돌려 볼게요.
     - id: s-6020-16
       speaker: Mom
       english: And when exactly will that be?

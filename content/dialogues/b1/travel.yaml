@@ -75,7 +75,7 @@
     - id: s-2800-12
       speaker: Agent
       english: Come back here if you don't get on, and I'll print a voucher.
-      korean: 못 타시면 여기로 다시 오세요, 숙박권을 뽑아 드릴게요.
+      korean: 못 타시면 여기로 다시 오세요. 숙박권을 뽑아 드릴게요.
     - id: s-2800-13
       speaker: Seojin
       english: And what happens to the bag I checked?
@@ -1029,7 +1029,7 @@
     - id: s-2818-09
       speaker: Miles
       english: It's turning green, and the whole thing is moving!
-      korean: 초록색으로 변해요, 전체가 움직이고 있어요!
+      korean: 초록색으로 변해요. 전체가 움직이고 있어요!
     - id: s-2818-10
       speaker: Chan
       english: I take it back. I'm not going anywhere.
@@ -1428,7 +1428,7 @@
     - id: s-2827-02
       speaker: Manager
       english: These are on the house, and he's checking out tomorrow.
-      korean: 이건 그냥 드릴게요, 그분은 내일 체크아웃해요.
+      korean: 이건 그냥 드릴게요. 그분은 내일 체크아웃해요.
       notes:
         - phrase: on the house
           meaning: 가게에서 무료로 주는

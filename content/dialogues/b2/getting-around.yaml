@@ -598,7 +598,7 @@
     - id: s-3309-03
       speaker: Driver
       english: Say no more, and I'll let you know when we're a block away.
-      korean: 더 말씀 안 하셔도 돼요, 한 블록 남으면 알려 드릴게요.
+      korean: 더 말씀 안 하셔도 돼요. 한 블록 남으면 알려 드릴게요.
 
 - id: d-3310
   level: B2
@@ -684,7 +684,7 @@
     - id: s-3311-03
       speaker: Junho
       english: Think of it this way, it never gets drunk, tired, or distracted.
-      korean: 이렇게 생각해 보세요, 얘는 취하지도 지치지도 한눈팔지도 않아요.
+      korean: 이렇게 생각해 보세요. 얘는 취하지도 지치지도 한눈팔지도 않아요.
     - id: s-3311-04
       speaker: Edith
       english: Perhaps, but it can't make eye contact with a child on the corner, either.
@@ -1092,7 +1092,7 @@
     - id: s-3319-01
       speaker: Corinne
       english: Correct me if I'm wrong, but isn't it a public street?
-      korean: 제가 잘못 알았으면 말씀해 주세요, 근데 여긴 공용 도로 아닌가요?
+      korean: 제가 잘못 알았으면 말씀해 주세요. 근데 여긴 공용 도로 아닌가요?
       notes:
         - phrase: Correct me if I'm wrong
           meaning: 틀렸다면 바로잡아 주세요
@@ -1429,7 +1429,7 @@
     - id: s-3326-03
       speaker: Desmond
       english: I hadn't taken the hill into account, so I'll go around from now on.
-      korean: 언덕은 생각을 못 했네요, 앞으로는 돌아서 가겠습니다.
+      korean: 언덕은 생각을 못 했네요. 앞으로는 돌아서 가겠습니다.
 
 - id: d-3327
   level: B2

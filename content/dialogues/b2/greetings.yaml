@@ -263,7 +263,7 @@
     - id: s-1304-07
       speaker: Whitney
       english: Put something on my calendar for next week, and we'll give it a full hour.
-      korean: 다음 주 제 일정에 넣어 주세요, 한 시간 통째로 얘기해요.
+      korean: 다음 주 제 일정에 넣어 주세요. 한 시간 통째로 얘기해요.
 
 - id: d-1305
   level: B2
@@ -388,7 +388,7 @@
     - id: s-1307-05
       speaker: Clifford
       english: I'd never looked at it that way, and I appreciate your telling me.
-      korean: 그렇게 생각해 본 적이 없었네요, 말해 줘서 고마워요.
+      korean: 그렇게 생각해 본 적이 없었네요. 말해 줘서 고마워요.
     - id: s-1307-06
       speaker: Hannah
       english: My parents came from Korea, and I'm happy to talk about it once I know someone.
@@ -474,7 +474,7 @@
     - id: s-1309-07
       speaker: Dr. Amari
       english: Good, then keep it under a minute, and I'll handle the rest.
-      korean: 좋아요, 그럼 1분 안으로 해 주세요, 나머지는 제가 할게요.
+      korean: 좋아요, 그럼 1분 안으로 해 주세요. 나머지는 제가 할게요.
 
 - id: d-1310
   level: B2
@@ -509,7 +509,7 @@
     - id: s-1310-04
       speaker: Taeyang
       english: We do that in Korea too, except we manage it without talking.
-      korean: 한국에서도 그렇게 해요, 말을 안 하고 해낸다는 것만 다르죠.
+      korean: 한국에서도 그렇게 해요. 말을 안 하고 해낸다는 것만 다르죠.
     - id: s-1310-05
       speaker: Meredith
       english: The trouble is that here, silence can come across as unfriendly.
@@ -780,7 +780,7 @@
     - id: s-1315-07
       speaker: Gerald
       english: I'd be hurt if you didn't, but try it your own way first.
-      korean: 안 하면 서운할 거예요, 그래도 먼저 은비 씨 방식대로 해 봐요.
+      korean: 안 하면 서운할 거예요. 그래도 먼저 은비 씨 방식대로 해 봐요.
 
 - id: d-1316
   level: B2
@@ -897,7 +897,7 @@
     - id: s-1318-04
       speaker: Author
       english: This copy is falling apart, which is the best review I could ask for.
-      korean: 책이 다 해졌네요, 제가 바랄 수 있는 최고의 서평이에요.
+      korean: 책이 다 해졌네요. 제가 바랄 수 있는 최고의 서평이에요.
     - id: s-1318-05
       speaker: Desmond
       english: I read it aloud to my father during his last month in the hospital.
@@ -1015,7 +1015,7 @@
     - id: s-1320-01
       speaker: Vivian
       english: I'll spare you the details, but we've been washing dishes in the bathtub.
-      korean: 자세한 얘기는 생략할게요, 다만 욕조에서 설거지하며 지내요.
+      korean: 자세한 얘기는 생략할게요. 다만 욕조에서 설거지하며 지내요.
       notes:
         - phrase: spare you the details
           meaning: 자세한 얘기는 생략하다
@@ -1262,7 +1262,7 @@
     - id: s-1325-07
       speaker: Ms. Lang
       english: That's why I'm glad you didn't, so tell me what you'd cut.
-      korean: 그래서 몰랐던 게 다행이에요, 그러니 뭘 빼면 좋을지 말해 봐요.
+      korean: 그래서 몰랐던 게 다행이에요. 그러니 뭘 빼면 좋을지 말해 봐요.
 
 - id: d-1326
   level: B2
@@ -1505,7 +1505,7 @@
     - id: s-1330-02
       speaker: Thea
       english: I won't promise to write, but I do hope our paths cross again.
-      korean: 연락하겠다는 약속은 안 할게요, 그래도 인연이 닿아 또 만나면 좋겠어요.
+      korean: 연락하겠다는 약속은 안 할게요. 그래도 인연이 닿아 또 만나면 좋겠어요.
       notes:
         - phrase: our paths cross
           meaning: 인연이 닿아 마주치다
@@ -1587,7 +1587,7 @@
     - id: s-1332-02
       speaker: Ludo
       english: I did it last fall, but tell me to go away if I'm intruding.
-      korean: 제가 작년 가을에 했거든요, 방해가 되면 가라고 하세요.
+      korean: 제가 작년 가을에 했거든요. 방해가 되면 가라고 하세요.
     - id: s-1332-03
       speaker: Abel
       english: On the contrary, you're just in time to settle an argument.
@@ -1630,7 +1630,7 @@
     - id: s-1333-01
       speaker: Paulette
       english: Finishing a doctorate at sixty-two is no small feat, and I'm in awe.
-      korean: 예순둘에 박사 학위를 마치는 건 보통 일이 아니에요, 정말 존경스러워요.
+      korean: 예순둘에 박사 학위를 마치는 건 보통 일이 아니에요. 정말 존경스러워요.
       notes:
         - phrase: no small feat
           meaning: 보통 일이 아닌 성취
@@ -1693,4 +1693,4 @@
     - id: s-1334-07
       speaker: Owner
       english: Come by on the last Saturday, and we'll say goodbye properly.
-      korean: 마지막 토요일에 들르세요, 그때 제대로 작별 인사 해요.
+      korean: 마지막 토요일에 들르세요. 그때 제대로 작별 인사 해요.

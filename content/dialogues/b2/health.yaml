@@ -561,7 +561,7 @@
     - id: s-3710-03
       speaker: Doctor
       english: Let me pull it up. You're right, I must have misplaced the decimal point.
-      korean: 화면에 띄워 볼게요. 맞네요, 소수점을 잘못 찍었나 봅니다.
+      korean: 화면에 띄워 볼게요. 맞네요. 소수점을 잘못 찍었나 봅니다.
       notes:
         - phrase: pull it up
           meaning: 화면에 불러오다

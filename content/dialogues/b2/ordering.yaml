@@ -231,7 +231,7 @@
     - id: s-1704-00
       speaker: Trent
       english: No offense, but this bears no resemblance to the burger in the picture.
-      korean: 기분 나쁘게 듣지는 마세요, 그런데 이건 사진 속 버거랑 닮은 데가 하나도 없네요.
+      korean: 기분 나쁘게 듣지는 마세요. 그런데 이건 사진 속 버거랑 닮은 데가 하나도 없네요.
       notes:
         - phrase: No offense
           meaning: 기분 나쁘게 듣지 마세요
@@ -345,7 +345,7 @@
     - id: s-1706-05
       speaker: Jasper
       english: I completely lost track of time, which is a first for this thesis.
-      korean: 시간 가는 줄 몰랐어요, 이 논문 쓰면서 처음 있는 일이네요.
+      korean: 시간 가는 줄 몰랐어요. 이 논문 쓰면서 처음 있는 일이네요.
     - id: s-1706-06
       speaker: Jasper
       english: Suppose I order the soup and a sandwich and move to the counter?
@@ -725,7 +725,7 @@
     - id: s-1714-03
       speaker: Manager
       english: That was uncalled for on my part, and I apologize for even asking.
-      korean: 제가 괜한 말을 했습니다, 여쭤본 것부터 사과드립니다.
+      korean: 제가 괜한 말을 했습니다. 여쭤본 것부터 사과드립니다.
       notes:
         - phrase: uncalled for
           meaning: 부적절하고 불필요한
@@ -749,7 +749,7 @@
     - id: s-1714-07
       speaker: Manager
       english: I'll see to it personally, and it's coming off the bill all the same.
-      korean: 제가 직접 챙기겠습니다, 그래도 그 값은 계산서에서 빼겠습니다.
+      korean: 제가 직접 챙기겠습니다. 그래도 그 값은 계산서에서 빼겠습니다.
 
 - id: d-1715
   level: B2
@@ -800,7 +800,7 @@
     - id: s-1715-07
       speaker: Owner
       english: Enormously. Take one of these menus, which has our direct number on the back.
-      korean: 엄청 되죠. 이 메뉴판 하나 가져가세요, 뒷면에 가게 전화번호가 있어요.
+      korean: 엄청 되죠. 이 메뉴판 하나 가져가세요. 뒷면에 가게 전화번호가 있어요.
 
 - id: d-1716
   level: B2
@@ -977,7 +977,7 @@
     - id: s-1718-07
       speaker: Fiona
       english: Then I'll have the trout, and you might suggest they reword the menu.
-      korean: 그럼 송어로 할게요, 그리고 메뉴 문구는 고치자고 건의해 보세요.
+      korean: 그럼 송어로 할게요. 그리고 메뉴 문구는 고치자고 건의해 보세요.
 
 - id: d-1719
   level: B2
@@ -1188,7 +1188,7 @@
     - id: s-1723-06
       speaker: Monique
       english: I'll move the keynote up, but I expect this to be reflected in the invoice.
-      korean: 기조연설을 앞당길게요, 대신 이 일은 청구서에 반영해 주셔야 해요.
+      korean: 기조연설을 앞당길게요. 대신 이 일은 청구서에 반영해 주셔야 해요.
       notes:
         - phrase: be reflected in
           meaning: ~에 반영되다
@@ -1243,11 +1243,11 @@
     - id: s-1724-06
       speaker: Server
       english: Then order twenty now, and I'll bring the rest the moment you finish.
-      korean: 그럼 지금 스무 개만 시키세요, 다 드시는 즉시 나머지를 갖다드릴게요.
+      korean: 그럼 지금 스무 개만 시키세요. 다 드시는 즉시 나머지를 갖다드릴게요.
     - id: s-1724-07
       speaker: Boyd
       english: I suppose it'll be fresher that way, so make it ten salmon and ten tuna.
-      korean: 그편이 더 신선하긴 하겠네요, 그럼 연어 열 개, 참치 열 개로 주세요.
+      korean: 그편이 더 신선하긴 하겠네요. 그럼 연어 열 개, 참치 열 개로 주세요.
 
 - id: d-1725
   level: B2
@@ -1301,7 +1301,7 @@
     - id: s-1726-02
       speaker: Anders
       english: My brother's wedding in August, but ideally it would double as a work suit.
-      korean: 8월 형 결혼식이요, 그런데 출근용으로도 겸할 수 있으면 제일 좋겠어요.
+      korean: 8월 형 결혼식이요. 그런데 출근용으로도 겸할 수 있으면 제일 좋겠어요.
       notes:
         - phrase: double as
           meaning: ~을 겸하다

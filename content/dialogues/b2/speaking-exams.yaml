@@ -661,7 +661,7 @@
     - id: s-6510-00
       speaker: Hyejin
       english: Be straight with me. Is my accent what's holding my score back?
-      korean: 솔직히 말해 주세요, 제 점수의 발목을 잡는 게 억양인가요?
+      korean: 솔직히 말해 주세요. 제 점수의 발목을 잡는 게 억양인가요?
       notes:
         - phrase: holding my score back
           meaning: 점수의 발목을 잡는

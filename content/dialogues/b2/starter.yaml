@@ -179,7 +179,7 @@
     - id: s-0037-30
       speaker: Renee
       english: I'll tell her the truth, but you'll get credit for the idea.
-      korean: 사실대로 말씀드릴 거예요, 대신 아이디어는 콜린 씨 공으로 할게요.
+      korean: 사실대로 말씀드릴 거예요. 대신 아이디어는 콜린 씨 공으로 할게요.
 
 - id: d-0038
   level: B2
@@ -229,7 +229,7 @@
     - id: s-0039-01
       speaker: Manager
       english: That's terrible timing, but strictly speaking, my hands are tied.
-      korean: 시기가 참 안 좋았네요, 하지만 원칙대로라면 저도 어쩔 수가 없습니다.
+      korean: 시기가 참 안 좋았네요. 하지만 원칙대로라면 저도 어쩔 수가 없습니다.
       notes:
         - phrase: my hands are tied
           meaning: 나도 어쩔 수 없다

@@ -750,7 +750,7 @@
     - id: s-6113-08
       speaker: Mrs. Quinn
       english: No offense, but how would I know it had stayed that way?
-      korean: 기분 나쁘게 듣지는 마세요, 그런데 계속 그 상태인지 제가 어떻게 알겠어요?
+      korean: 기분 나쁘게 듣지는 마세요. 그런데 계속 그 상태인지 제가 어떻게 알겠어요?
     - id: s-6113-09
       speaker: Tariq
       english: Fair enough, I'll move it to the other corner so it physically can't see you.
@@ -758,7 +758,7 @@
     - id: s-6113-10
       speaker: Mrs. Quinn
       english: That would put my mind at ease, and you're welcome to borrow my ladder.
-      korean: 그러면 마음이 놓이겠어요, 사다리는 저희 걸 얼마든지 빌려 가세요.
+      korean: 그러면 마음이 놓이겠어요. 사다리는 저희 걸 얼마든지 빌려 가세요.
 
 - id: d-6114
   level: B2
@@ -1518,7 +1518,7 @@
     - id: s-6129-01
       speaker: Nayeon
       english: Nobody's questioning that, but the sensors can keep an eye on things while you sleep.
-      korean: 그걸 의심하는 사람은 없어요, 다만 센서는 주무시는 동안에도 지켜볼 수 있잖아요.
+      korean: 그걸 의심하는 사람은 없어요. 다만 센서는 주무시는 동안에도 지켜볼 수 있잖아요.
       notes:
         - phrase: keep an eye on
           meaning: 계속 지켜보다

@@ -27,7 +27,7 @@
     - id: s-2900-04
       speaker: Manager
       english: I see the note now, and that room should never have been released.
-      korean: 지금 보니 메모가 있네요, 그 객실은 절대 내주면 안 되는 거였습니다.
+      korean: 지금 보니 메모가 있네요. 그 객실은 절대 내주면 안 되는 거였습니다.
       notes:
         - phrase: should never have been
           meaning: 절대 ~되지 말았어야 했다
@@ -165,7 +165,7 @@
     - id: s-2902-07
       speaker: Clerk
       english: That's hard to argue with, so I'll waive it for all four nights.
-      korean: 반박하기 어렵네요, 4박 모두 면제해 드릴게요.
+      korean: 반박하기 어렵네요. 4박 모두 면제해 드릴게요.
       notes:
         - phrase: waive
           meaning: 면제하다
@@ -1409,7 +1409,7 @@
     - id: s-2926-01
       speaker: Arthur
       english: There's no need, since she has as much right to be here as I do.
-      korean: 그러실 것 없어요, 아기도 저만큼 여기 탈 권리가 있는걸요.
+      korean: 그러실 것 없어요. 아기도 저만큼 여기 탈 권리가 있는걸요.
     - id: s-2926-02
       speaker: Mother
       english: You have no idea how much I've been dreading this all week.
