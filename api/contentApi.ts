@@ -14,7 +14,7 @@ export class CatalogueSizeError extends Error {
   }
 }
 
-export interface TransferProgress {
+interface TransferProgress {
   loadedBytes: number;
   /** Null when the platform hides the length of a compressed response. */
   totalBytes: number | null;

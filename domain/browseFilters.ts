@@ -3,7 +3,7 @@ import deburr from 'lodash/deburr';
 import type { DialogueSummary } from '@/types/content';
 
 export const DIALOGUE_LENGTHS = ['short', 'medium', 'long'] as const;
-export type DialogueLength = (typeof DIALOGUE_LENGTHS)[number];
+type DialogueLength = (typeof DIALOGUE_LENGTHS)[number];
 
 export interface BrowseFilters {
   query: string;

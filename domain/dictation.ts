@@ -3,7 +3,7 @@ import chunk from 'lodash/chunk';
 import uniqBy from 'lodash/uniqBy';
 
 import {
-  hasCommonPrefix,
+  hasCommonInitial,
   hasCommonReading,
   splitSpokenWords,
   type SpokenWord,
@@ -37,7 +37,7 @@ function createEntries(kind: WordDiffEntry['kind'], words: SpokenWord[]): WordDi
 
 /** Counts the leading words of `words` that together read as `word`; 0 when there are none. */
 function countSpanWords(word: SpokenWord, words: SpokenWord[]): number {
-  if (!hasCommonPrefix(word, words[0]!)) return 0;
+  if (!hasCommonInitial(word, words[0]!)) return 0;
   const spanWords = words.slice(0, MAX_SPAN_WORD_COUNT);
   return (
     spanWords.findIndex((_, index) => hasCommonReading([word], spanWords.slice(0, index + 1))) + 1

@@ -12,6 +12,8 @@ export interface SpokenWord {
   text: string;
   /** `7pm` and `well-known` have two tokens each. */
   tokens: Readings[];
+  /** The distinct letters with which a reading of the word can start. */
+  initials: string[];
 }
 
 /** Only typed text may omit an apostrophe; in the expected text, `were` is never `we're`. */
@@ -75,20 +77,21 @@ export function splitSpokenWords(text: string, origin: TextOrigin): SpokenWord[]
           /\d/.test(token) ? listNumberReadings(token, context) : listWordReadings(token, origin),
         )
         .map((readings) => uniq(readings.map(removeSeparators)));
-      return { text: writtenWord, tokens };
+      const initials = uniq(tokens[0]?.map((reading) => reading.charAt(0)));
+      return { text: writtenWord, tokens, initials };
     })
     .filter((word) => word.tokens.length > 0);
 }
 
 /** A cheap necessary condition for spans that start with these words to have a common reading. */
-export function hasCommonPrefix(firstWord: SpokenWord, secondWord: SpokenWord): boolean {
-  return firstWord.tokens[0]!.some((first) =>
-    secondWord.tokens[0]!.some((second) => first.startsWith(second) || second.startsWith(first)),
-  );
+export function hasCommonInitial(firstWord: SpokenWord, secondWord: SpokenWord): boolean {
+  return firstWord.initials.some((initial) => secondWord.initials.includes(initial));
 }
 
 /** Reports whether some reading of `firstWords` spells the same as some reading of `secondWords`. */
 export function hasCommonReading(firstWords: SpokenWord[], secondWords: SpokenWord[]): boolean {
+  if (!firstWords[0] || !secondWords[0]) return firstWords.length === secondWords.length;
+  if (!hasCommonInitial(firstWords[0], secondWords[0])) return false;
   const firstTokens = firstWords.flatMap((word) => word.tokens);
   const secondTokens = secondWords.flatMap((word) => word.tokens);
   const visitedStates = new Set<string>();
