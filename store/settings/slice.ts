@@ -4,7 +4,7 @@ import { recordsLoaded } from '@/store/persistence/records';
 import type { PracticeMode } from '@/types/practice';
 import type { Settings } from '@/types/records';
 
-export const DEFAULT_SETTINGS: Settings = {
+const DEFAULT_SETTINGS: Settings = {
   level: 'A1',
   dailyCount: 3,
   continueStudy: true,
