@@ -12,6 +12,8 @@ const UNTRANSPILED_PACKAGES = [
   'n2words',
   'p-limit',
   'yocto-queue',
+  'pretendard',
+  '@lobehub',
 ];
 
 const commonConfig = {
@@ -26,6 +28,10 @@ const commonConfig = {
 const nodeConfig = {
   ...commonConfig,
   testEnvironment: 'node',
+  // @fastify/static requires content-disposition, an ES module.
+  transformIgnorePatterns: [
+    `/node_modules/(?!${[...UNTRANSPILED_PACKAGES, 'content-disposition'].join('|')})`,
+  ],
   transform: {
     '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
   },

@@ -48,8 +48,9 @@ export function createAudioService(): AudioService {
     sessionActivation ??= activateSession();
     await sessionActivation;
     if (sound !== currentSound) return;
-    sound.load();
-    preloader.update(upcomingUris, sound.source.kind === 'clip' ? sound.source.uri : null);
+    const uri = sound.source.kind === 'clip' ? sound.source.uri : null;
+    sound.load(uri !== null && preloader.consumeItem(uri));
+    preloader.update(upcomingUris, uri);
     if (hasLockScreenControls) return;
     hasLockScreenControls = true;
     player.setActiveForLockScreen(true, { title, artist: LOCK_SCREEN_ARTIST }, LOCK_SCREEN_OPTIONS);

@@ -2,6 +2,11 @@ import { clearAllPreloadedSources, clearPreloadedSource, preload } from 'expo-au
 import { Platform } from 'react-native';
 
 interface AudioPreloader {
+  /**
+   * Returns true when playing `uri` takes over a preloaded item, which iOS does even if the item
+   * failed. Android stores only complete files, and keeps them until they are cleared.
+   */
+  consumeItem: (uri: string) => boolean;
   /** Preloads `upcomingUris` and frees every other entry but `playingUri`. */
   update: (upcomingUris: string[], playingUri: string | null) => void;
   clear: () => void;
@@ -12,9 +17,9 @@ export function createAudioPreloader(): AudioPreloader {
   const preloadedUris = new Set<string>();
 
   return {
+    consumeItem: (uri) => Platform.OS === 'ios' && preloadedUris.delete(uri),
+
     update(upcomingUris, playingUri) {
-      // iOS consumes an entry when it is played; Android keeps it in memory until it is cleared.
-      if (Platform.OS === 'ios' && playingUri) preloadedUris.delete(playingUri);
       const unusedUris = [...preloadedUris].filter(
         (uri) => uri !== playingUri && !upcomingUris.includes(uri),
       );

@@ -3,7 +3,8 @@ import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import silenceAsset from '@/assets/audio/silence.wav';
 
 const SILENCE_ASSET_SECONDS = 60;
-const STALL_TIMEOUT_MS = 15_000;
+const STALL_CHECK_INTERVAL_MS = 1500;
+const MAX_STALL_CHECK_COUNT = 10;
 const END_TOLERANCE_SECONDS = 0.1;
 
 /** A silence is played, not timed: Android suspends timers while the screen is locked. */
@@ -25,7 +26,9 @@ type Phase =
 export class Sound {
   private phase: Phase = 'created';
   private isPausedByApp = false;
-  private stallTimer: ReturnType<typeof setTimeout> | undefined;
+  private isPreloadedItem = false;
+  private stallTimer: ReturnType<typeof setInterval> | undefined;
+  private stallCheckCount = 0;
   private rate: number;
   private readonly startSeconds: number;
 
@@ -39,8 +42,9 @@ export class Sound {
       source.kind === 'clip' ? 0 : Math.max(0, SILENCE_ASSET_SECONDS - source.durationMs / 1000);
   }
 
-  load(): void {
+  load(isPreloadedItem: boolean): void {
     if (this.phase !== 'created') return;
+    this.isPreloadedItem = isPreloadedItem;
     this.phase = this.source.kind === 'clip' ? 'ready' : 'loading';
     // Without this pause, iOS schedules a start that cannot be cancelled.
     this.player.pause();
@@ -51,7 +55,7 @@ export class Sound {
 
   pause(): void {
     this.isPausedByApp = true;
-    clearTimeout(this.stallTimer);
+    clearInterval(this.stallTimer);
     if (this.phase === 'playing') this.phase = 'paused';
     this.player.pause();
   }
@@ -73,7 +77,7 @@ export class Sound {
   close(finalEvent?: SoundEvent): void {
     if (this.phase === 'closed') return;
     this.phase = 'closed';
-    clearTimeout(this.stallTimer);
+    clearInterval(this.stallTimer);
     this.player.pause();
     if (finalEvent) this.emitEvent(finalEvent);
   }
@@ -85,7 +89,8 @@ export class Sound {
       // The lock screen and the end of a call can restart a source that is no longer in use.
       if (!status.didJustFinish && this.player.playing) this.player.pause();
     } else if (status.error) {
-      this.close({ type: 'failed' });
+      if (this.isPreloadedItem) this.reloadAsStream();
+      else this.close({ type: 'failed' });
     } else if (this.phase === 'loading') {
       if (this.player.isLoaded) this.seekToStart().catch(() => this.close({ type: 'failed' }));
     } else if (this.phase !== 'seeking') {
@@ -132,17 +137,32 @@ export class Sound {
 
   private reportInterruption(): void {
     this.phase = 'paused';
-    clearTimeout(this.stallTimer);
+    clearInterval(this.stallTimer);
     this.emitEvent({ type: 'interrupted' });
   }
 
-  /** A stalled stream and denied audio focus both produce no status event. */
+  /** Replaces a preloaded item that failed with a stream of the same clip. */
+  private reloadAsStream(): void {
+    this.phase = 'created';
+    this.load(false);
+  }
+
   private restartStallTimer(): void {
-    clearTimeout(this.stallTimer);
-    this.stallTimer = setTimeout(() => {
-      const { isLoaded, isBuffering, playing } = this.player;
-      if (isLoaded && !isBuffering && !playing) this.reportInterruption();
-      else this.close({ type: 'failed' });
-    }, STALL_TIMEOUT_MS);
+    clearInterval(this.stallTimer);
+    this.stallCheckCount = 0;
+    this.stallTimer = setInterval(() => this.checkForStall(), STALL_CHECK_INTERVAL_MS);
+  }
+
+  /**
+   * A stalled stream and denied audio focus both produce no status event. Checks are counted, so
+   * that a timer that became overdue while the app was suspended does not fail the sound.
+   */
+  private checkForStall(): void {
+    const { isLoaded, isBuffering, playing } = this.player;
+    const isPositioned = this.phase !== 'loading' && this.phase !== 'seeking';
+    this.stallCheckCount += 1;
+    if (isPositioned && isLoaded && !isBuffering && !playing) this.reportInterruption();
+    else if (this.isPreloadedItem && !isLoaded) this.reloadAsStream();
+    else if (this.stallCheckCount >= MAX_STALL_CHECK_COUNT) this.close({ type: 'failed' });
   }
 }

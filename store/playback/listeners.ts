@@ -7,14 +7,13 @@ import {
   type PlaybackStep,
 } from '@/domain/playbackSteps';
 import type { SoundEvent, SoundSource } from '@/services/sound';
-import { refreshConnectivity } from '@/store/device/thunks';
 import { selectClipPath } from '@/store/downloads/selectors';
 import { matchChange } from '@/store/matchChange';
 import type { AppThunk, RootState, StartListening, StoreContext } from '@/store/types';
 
 import { selectClipDurationMs, selectPlaybackRules, selectStepRate } from './selectors';
-import { playbackFailed, playbackPaused, soundStarted } from './slice';
-import { advancePlayback } from './thunks';
+import { playbackPaused, soundStarted } from './slice';
+import { advancePlayback, handlePlaybackFailure } from './thunks';
 
 function resolveSource(
   state: RootState,
@@ -70,8 +69,7 @@ function handleSoundEvent(event: SoundEvent): AppThunk {
         dispatch(advancePlayback());
         break;
       case 'failed':
-        dispatch(playbackFailed());
-        void dispatch(refreshConnectivity());
+        void dispatch(handlePlaybackFailure());
     }
   };
 }

@@ -1,8 +1,17 @@
 import { getFirstStep, getNextStep, type PlaybackScope } from '@/domain/playbackSteps';
+import { refreshConnectivity } from '@/store/device/thunks';
+import { selectIsAudioAvailable } from '@/store/downloads/selectors';
 import type { AppThunk } from '@/store/types';
 
 import { selectCanPlay, selectPlaybackRules } from './selectors';
-import { playbackFinished, playbackPaused, playbackResumed, stepStarted } from './slice';
+import {
+  playbackFailed,
+  playbackFinished,
+  playbackPaused,
+  playbackResumed,
+  queueLoaded,
+  stepStarted,
+} from './slice';
 
 /** Does nothing when `sentenceIndex` is out of range, or while offline or recording. */
 export function startPlayback(sentenceIndex: number, scope: PlaybackScope): AppThunk {
@@ -18,6 +27,25 @@ export function advancePlayback(): AppThunk {
     const { step, scope } = getState().playback;
     const nextStep = step && getNextStep(selectPlaybackRules(getState()), step);
     dispatch(nextStep ? stepStarted({ step: nextStep, scope }) : playbackFinished());
+  };
+}
+
+/** Starred's Play all continues with its downloaded sentences if the connection was lost. */
+export function handlePlaybackFailure(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    dispatch(playbackFailed());
+    await dispatch(refreshConnectivity());
+
+    const state = getState();
+    const { owner, scope, status, title, mode, speed, currentIndex } = state.playback;
+    const isFailedStarredRun = owner === 'starred' && scope === 'dialogue' && status === 'failed';
+    if (!isFailedStarredRun || state.device.isOnline) return;
+    const sentences = state.playback.sentences
+      .slice(currentIndex + 1)
+      .filter((sentence) => selectIsAudioAvailable(state, sentence));
+    if (sentences.length === 0) return;
+    dispatch(queueLoaded({ owner, title, mode, speed, sentences, currentIndex: 0 }));
+    dispatch(startPlayback(0, scope));
   };
 }
 

@@ -6,6 +6,8 @@ import { modeChanged, stepStarted } from '@/store/playback/slice';
 import { dialogueClosed } from '@/store/player/actions';
 
 export const LEVEL_HISTORY_LENGTH = 24;
+/** A shorter recording is an accidental tap, for which Android can leave an unplayable file. */
+const MIN_RECORDING_DURATION_MS = 250;
 
 export type RecordingBlocker = 'permissionNeeded' | 'permissionDenied' | 'failed';
 
@@ -43,7 +45,8 @@ export const recordingSlice = createSlice({
       { payload }: PayloadAction<{ sentenceId: string; recording: Recording }>,
     ) {
       state.status = 'idle';
-      state.recordings[payload.sentenceId] = payload.recording;
+      if (payload.recording.durationMs >= MIN_RECORDING_DURATION_MS)
+        state.recordings[payload.sentenceId] = payload.recording;
     },
     recordingPrevented(state, { payload: blocker }: PayloadAction<RecordingBlocker>) {
       state.status = blocker;
