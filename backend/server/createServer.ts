@@ -45,6 +45,8 @@ export function createServer({ storageDirectory, logStream }: ServerOptions): Fa
 
 /** Stops accepting connections, and closes those still open after `gracePeriodMs`. */
 export async function closeServer(server: FastifyInstance, gracePeriodMs = 0): Promise<void> {
+  // Otherwise a connection whose transfer finishes during shutdown stays open until the timer.
+  server.server.keepAliveTimeout = 1;
   const timer = setTimeout(() => server.server.closeAllConnections(), gracePeriodMs);
   await server.close();
   clearTimeout(timer);
