@@ -57,7 +57,6 @@ we're: weir
 # Abbreviations
 AI: ay eye
 Dr.: Doctor
-EOD: ee oh dee
 ID: eye dee
 Ms.: Miz
 Wi-Fi: why-fye
@@ -78,9 +77,12 @@ emails: ee-mails
 greenwashing: green washing
 hmm: hum
 latte: lah-tay
+login: log in
 meatloaf: meat loaf
 prediabetic: pre diabetic
 prenup: pree-nup
+rescore: ree-score
+resend: ree-send
 resized: ree-sized
 résumé: rez-oo-may
 selfies: selfees
