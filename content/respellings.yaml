@@ -43,6 +43,7 @@ Kyla: Kye-la
 Lima: Leema
 Mochi: Moe-chee
 Nina: Neena
+Posy: Posey
 Priya: Pree-ya
 
 # Contractions
@@ -62,6 +63,7 @@ Ms.: Miz
 Wi-Fi: why-fye
 
 # Loanwords, compounds and other words outside the voices' dictionaries
+ached: aiked
 café: cafe
 cafés: cafes
 carpool: car pool
@@ -71,38 +73,56 @@ chemo: keemo
 cilantro: sill-on-tro
 colonoscopy: colon-oscopy
 dollhouse: doll house
+eggshells: egg-shells
 email: ee-mail
 emailed: ee-mailed
 emails: ee-mails
+emoji: ee-mo-jee
+eyelid: eye-lid
+foragers: forage-ers
 greenwashing: green washing
 hmm: hum
+houses: howzes
 latte: lah-tay
 login: log in
+ma'am: mam
 meatloaf: meat loaf
+notarized: noterized
+overcompensating: over-compensating
+persimmon: per-simmon
+persimmons: per-simmons
 prediabetic: pre diabetic
 prenup: pree-nup
+refilling: ree-filling
 rescore: ree-score
 resend: ree-send
 resized: ree-sized
 résumé: rez-oo-may
+router: rauter
 selfies: selfees
+snored: snord
 sugarcoat: sugar coat
 sugarcoating: sugar coating
 toothache: tooth ache
+uneaten: un-eaten
+uninstall: un-install
 vegan: veegan
 wobbles: wahbles
 
 # Homographs, in phrases that allow one reading only. For any other, set `spoken` on the sentence.
+a refund: a ree-fund
 can read: can reed
 can't close: can't cloze
 can't read: can't reed
 can't use: can't yooz
 close your: cloze your
 excuse me: excuze me
+full refund: full ree-fund
 I close: I cloze
 I use: I yooz
 I'll close: I'll cloze
 I'll read: I'll reed
+I'm used to: I'm yoost to
 live: liv
 lives alone: livs alone
 lives by: livs by
@@ -110,7 +130,6 @@ lives in: livs in
 lives there: livs there
 lives up: livs up
 lives upstairs: livs upstairs
-play live: play live # Exempts the adverb from the entry for the verb.
 please read: please reed
 reading: rieding
 so close: so kloce

@@ -498,6 +498,7 @@
     - id: s-7009-07
       speaker: Hojin
       english: There aren't any. Use this little bag.
+      spoken: There aren't any. Yooz this little bag.
       korean: 하나도 없어. 이 작은 가방을 써.
       notes:
         - phrase: There aren't any
@@ -1607,6 +1608,7 @@
     - id: s-7032-04
       speaker: Hyunwoo
       english: Add some meat, and close it.
+      spoken: Add some meat, and cloze it.
       korean: 고기를 올리고 오므려요.
     - id: s-7032-05
       speaker: Hyunwoo

@@ -325,6 +325,7 @@
     - id: s-6606-02
       speaker: Priya
       english: I read the news on my phone.
+      spoken: I reed the news on my phone.
       korean: 저는 뉴스를 휴대폰으로 봐요.
       notes:
         - phrase: on my phone
@@ -345,6 +346,7 @@
     - id: s-6606-06
       speaker: Frank
       english: Do you read the whole story?
+      spoken: Do you reed the whole story?
       korean: 기사를 끝까지 다 읽어요?
       notes:
         - phrase: story

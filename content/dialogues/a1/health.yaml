@@ -548,6 +548,7 @@
     - id: s-3411-01
       speaker: Doctor
       english: Can you read this letter?
+      spoken: Can you reed this letter?
       korean: 이 글자 읽을 수 있으세요?
     - id: s-3411-02
       speaker: Carl
@@ -705,6 +706,7 @@
     - id: s-3414-06
       speaker: Grandma
       english: Apple pie! Quick, close the door.
+      spoken: Apple pie! Quick, cloze the door.
       korean: 애플파이구나! 얼른 문 닫아라.
     - id: s-3414-07
       speaker: Nurse

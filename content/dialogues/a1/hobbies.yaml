@@ -1341,6 +1341,7 @@
     - id: s-5026-01
       speaker: Amos
       english: Sure. Read it to me.
+      spoken: Sure. Reed it to me.
       korean: 그래. 읽어 줘 봐.
     - id: s-5026-02
       speaker: Ruth

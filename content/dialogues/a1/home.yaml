@@ -1436,6 +1436,7 @@
     - id: s-3827-00
       speaker: Imran
       english: Hello, this is Imran in five A.
+      spoken: Hello, this is Imran in five ay.
       korean: 여보세요, 5A호 임란입니다.
       notes:
         - phrase: this is

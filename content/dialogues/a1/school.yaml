@@ -887,6 +887,7 @@
     - id: s-4216-07
       speaker: Dad
       english: Then let's read the question again.
+      spoken: Then let's reed the question again.
       korean: 그럼 문제를 다시 읽어 보자.
     - id: s-4216-08
       speaker: Ruby
@@ -1157,6 +1158,7 @@
     - id: s-4222-09
       speaker: Mr. Gray
       english: Read together for ten minutes a day.
+      spoken: Reed together for ten minutes a day.
       korean: 하루에 10분씩 같이 책을 읽으세요.
       notes:
         - phrase: a day
@@ -1263,6 +1265,7 @@
     - id: s-4224-00
       speaker: Gabe
       english: Look, Grandma! I got an A!
+      spoken: Look, Grandma! I got an ay!
       korean: 할머니, 보세요! 저 A 받았어요!
       notes:
         - phrase: an A

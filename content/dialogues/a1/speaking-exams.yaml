@@ -882,6 +882,7 @@
     - id: s-6217-04
       speaker: Dad
       english: I go swimming and read books.
+      spoken: I go swimming and reed books.
       korean: 수영을 하고 책을 읽지.
       notes:
         - phrase: go swimming

@@ -35,6 +35,7 @@
     - id: s-5800-05
       speaker: Jiwon
       english: Can you read it to me?
+      spoken: Can you reed it to me?
       korean: 나한테 좀 불러 줄래?
     - id: s-5800-06
       speaker: Marcus
@@ -145,6 +146,7 @@
     - id: s-5802-11
       speaker: Nell
       english: Here, use mine.
+      spoken: Here, yooz mine.
       korean: 자, 내 거 써.
 
 - id: d-5803

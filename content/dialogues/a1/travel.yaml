@@ -1423,6 +1423,7 @@
     - id: s-2628-05
       speaker: Attendant
       english: Ma'am, this is sixteen A.
+      spoken: Ma'am, this is sixteen ay.
       korean: 손님, 여기는 16A입니다.
     - id: s-2628-06
       speaker: Woman

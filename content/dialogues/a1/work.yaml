@@ -1260,6 +1260,7 @@
     - id: s-2227-01
       speaker: Carl
       english: Read mine first, please.
+      spoken: Reed mine first, please.
       korean: 제 것부터 읽어 주세요.
     - id: s-2227-02
       speaker: Joy

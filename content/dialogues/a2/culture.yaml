@@ -286,6 +286,7 @@
     - id: s-7105-04
       speaker: Mrs. Oh
       english: Only a hundred. My mother used to do three hundred.
+      spoken: Only a hundred. My mother yoost to do three hundred.
       korean: 백 포기밖에 안 돼. 우리 어머니는 삼백 포기씩 하셨어.
     - id: s-7105-05
       speaker: Derek

@@ -243,6 +243,7 @@
     - id: s-6704-02
       speaker: Owner
       english: We used to have snow in November.
+      spoken: We yoost to have snow in November.
       korean: 예전엔 11월이면 눈이 왔어요.
       notes:
         - phrase: used to

@@ -1111,6 +1111,7 @@
     - id: s-3120-08
       speaker: Aunt
       english: No. Turn left where the old school used to be.
+      spoken: No. Turn left where the old school yoost to be.
       korean: 아니. 예전에 학교 있던 자리에서 좌회전해.
       notes:
         - phrase: used to be
@@ -1119,6 +1120,7 @@
     - id: s-3120-09
       speaker: Jun
       english: How will I know where it used to be?
+      spoken: How will I know where it yoost to be?
       korean: 예전에 어디 있었는지 제가 어떻게 알아요?
     - id: s-3120-10
       speaker: Aunt

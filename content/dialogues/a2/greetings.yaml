@@ -742,6 +742,7 @@
     - id: s-1113-10
       speaker: Jungmin
       english: Mostly mysteries, but I read slowly in English.
+      spoken: Mostly mysteries, but I reed slowly in English.
       korean: 주로 추리 소설인데 영어로는 천천히 읽어요.
       notes:
         - phrase: Mostly

@@ -1125,6 +1125,7 @@
     - id: s-3522-01
       speaker: Heather
       english: You? You used to drink four cans a day!
+      spoken: You? You yoost to drink four cans a day!
       korean: 네가? 하루에 네 캔씩 마셨잖아!
       notes:
         - phrase: used to

@@ -591,6 +591,7 @@
     - id: s-5108-04
       speaker: Marcy
       english: Thirty-eight minutes. A man in a banana suit passed me.
+      spoken: Thirty-eight minutes. a man in a banana suit passed me.
       korean: 38분. 바나나 옷 입은 남자한테 추월당했어.
     - id: s-5108-05
       speaker: Deon

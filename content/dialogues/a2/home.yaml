@@ -365,6 +365,7 @@
     - id: s-3906-08
       speaker: Kurt
       english: All right. You read, and I'll build.
+      spoken: All right. You reed, and I'll build.
       korean: 알았어. 자기가 읽어 줘, 내가 조립할게.
 
 - id: d-3907
@@ -384,6 +385,7 @@
     - id: s-3907-02
       speaker: Hyun
       english: Yes, on Saturday. Do I separate cans and paper?
+      spoken: Yes, on Saturday. Do I sepperate cans and paper?
       korean: 네, 토요일에요. 캔하고 종이는 분리하나요?
       notes:
         - phrase: separate
@@ -1286,6 +1288,7 @@
     - id: s-3925-04
       speaker: Willa
       english: She goes to bed at eight, so I read in the closet.
+      spoken: She goes to bed at eight, so I reed in the closet.
       korean: 걔가 여덟 시에 자서 저는 옷장 안에서 책을 읽어요.
     - id: s-3925-05
       speaker: Dad

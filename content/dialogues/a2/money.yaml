@@ -51,6 +51,7 @@
     - id: s-5500-08
       speaker: Paula
       english: Yes, I'll use cash and call them later.
+      spoken: Yes, I'll yooz cash and call them later.
       korean: 네, 현금으로 내고 전화는 나중에 할게요.
 
 - id: d-5501
@@ -168,6 +169,7 @@
     - id: s-5503-04
       speaker: Agent
       english: When did you last use the card?
+      spoken: When did you last yooz the card?
       korean: 카드를 마지막으로 쓰신 게 언제인가요?
     - id: s-5503-05
       speaker: Junho

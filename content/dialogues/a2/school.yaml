@@ -701,6 +701,7 @@
     - id: s-4314-01
       speaker: Adrian
       english: Did you see the A in music?
+      spoken: Did you see the ay in music?
       korean: 음악 A 받은 거 보셨어요?
     - id: s-4314-02
       speaker: Mom
@@ -1278,6 +1279,7 @@
     - id: s-4325-06
       speaker: Mrs. Oh
       english: That I can do. I used to run a store.
+      spoken: That I can do. I yoost to run a store.
       korean: 그건 할 수 있죠. 예전에 가게를 했거든요.
       notes:
         - phrase: used to
@@ -1317,6 +1319,7 @@
     - id: s-4326-03
       speaker: Staff
       english: Which link did you use?
+      spoken: Which link did you yooz?
       korean: 어느 링크를 쓰셨어요?
     - id: s-4326-04
       speaker: Harvey

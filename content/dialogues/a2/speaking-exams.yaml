@@ -715,6 +715,7 @@
     - id: s-6312-02
       speaker: Nayun
       english: Well, we separate paper, plastic, and glass.
+      spoken: Well, we separait paper, plastic, and glass.
       korean: 음, 저희는 종이, 플라스틱, 유리를 분리합니다.
       notes:
         - phrase: separate
@@ -1020,6 +1021,7 @@
     - id: s-6319-02
       speaker: Miso
       english: We used to have chickens in the yard.
+      spoken: We yoost to have chickens in the yard.
       korean: 마당에서 닭을 키우곤 했습니다.
       notes:
         - phrase: used to

@@ -1145,6 +1145,7 @@
     - id: s-5918-16
       speaker: Marla
       english: You read the steps, and I'll cut the onion.
+      spoken: You reed the steps, and I'll cut the onion.
       korean: 네가 순서를 읽어 줘, 난 양파를 썰게.
 
 - id: d-5919
@@ -1545,6 +1546,7 @@
     - id: s-5926-03
       speaker: Joy
       english: He's so cute. Is this live?
+      spoken: He's so cute. Is this lighve?
       korean: 정말 귀엽네요. 이거 실시간이에요?
       notes:
         - phrase: live

@@ -1620,6 +1620,7 @@
     - id: s-2731-02
       speaker: Farmer
       english: You'll get used to them in a few days.
+      spoken: You'll get yoost to them in a few days.
       korean: 며칠 지나면 익숙해질 거예요.
       notes:
         - phrase: get used to

@@ -405,6 +405,7 @@
     - id: s-7206-01
       speaker: Sunwoo
       english: In Korea that's mostly for kids, and the rest of us read subtitles.
+      spoken: In Korea that's mostly for kids, and the rest of us reed subtitles.
       korean: 한국에선 더빙은 주로 애들용이고 나머지는 자막을 읽어.
     - id: s-7206-02
       speaker: Greta
@@ -629,6 +630,7 @@
     - id: s-7210-07
       speaker: Diver
       english: If we took that much, there'd be nothing left next year.
+      spoken: If we took that much, there-ud be nothing left next year.
       korean: 그렇게 많이 잡으면 내년엔 남는 게 없을 테니까요.
     - id: s-7210-08
       speaker: Marco
@@ -1032,6 +1034,7 @@
     - id: s-7219-02
       speaker: Ian
       english: Does she read your palm or use cards?
+      spoken: Does she reed your palm or use cards?
       korean: 손금을 봐, 아니면 카드를 써?
       notes:
         - phrase: read your palm
@@ -1162,6 +1165,7 @@
     - id: s-7221-05
       speaker: Arjun
       english: I used to eat it behind the gym as fast as I could.
+      spoken: I yoost to eat it behind the gym as fast as I could.
       korean: 체육관 뒤에서 최대한 빨리 먹곤 했지.
     - id: s-7221-06
       speaker: Connie
@@ -1456,6 +1460,7 @@
     - id: s-7227-00
       speaker: Dongha
       english: People in Georgia are so kind. Three of them blessed my heart today.
+      spoken: People in Georgia are so kind. Three of them blest my heart today.
       korean: 조지아 사람들은 정말 친절해. 오늘만 세 명이 내 마음을 축복해 줬어.
     - id: s-7227-01
       speaker: Savannah

@@ -416,6 +416,7 @@
     - id: s-6807-06
       speaker: Reporter
       english: Has it been hard to get used to each other?
+      spoken: Has it been hard to get yoost to each other?
       korean: 서로 적응하기 힘들진 않으셨어요?
       notes:
         - phrase: get used to
@@ -608,6 +609,7 @@
     - id: s-6811-04
       speaker: Inspector
       english: Your meter shows heavy use at three every morning.
+      spoken: Your meter shows heavy yooss at three every morning.
       korean: 계량기를 보면 매일 새벽 3시에 물을 많이 쓰시던데요.
     - id: s-6811-05
       speaker: Gordon
@@ -1145,6 +1147,7 @@
     - id: s-6822-08
       speaker: Expert
       english: Right, so it's only fair if refunds are easy.
+      spoken: Right, so it's only fair if ree-funds are easy.
       korean: 맞아요, 그래서 환불이 쉬워야만 공평한 제도가 돼요.
 
 - id: d-6823
@@ -1168,6 +1171,7 @@
     - id: s-6823-02
       speaker: Sofia
       english: It's only the jars made in June, so read me the date.
+      spoken: It's only the jars made in June, so reed me the date.
       korean: 6월에 만든 것만 해당이니까 날짜 좀 읽어 봐.
     - id: s-6823-03
       speaker: Dean
@@ -1341,6 +1345,7 @@
     - id: s-6826-08
       speaker: Mom
       english: On average, college graduates still earn more over a lifetime.
+      spoken: On average, college gradjuets still earn more over a lifetime.
       korean: 평균적으로는 아직 대졸자가 평생 더 많이 벌어.
       notes:
         - phrase: On average
@@ -1420,6 +1425,7 @@
     - id: s-6827-05
       speaker: Edith
       english: Apparently, people in their twenties are the loneliest of all.
+      spoken: Apparently, people in their twenties are the loanliest of all.
       korean: 듣자 하니 20대가 제일 외롭다네요.
       notes:
         - phrase: Apparently

@@ -696,6 +696,7 @@
     - id: s-4811-02
       speaker: Diane
       english: I used to complain about her music all the time.
+      spoken: I yoost to complain about her music all the time.
       korean: 전에는 걔 음악 소리 시끄럽다고 맨날 뭐라고 했는데.
       notes:
         - phrase: used to complain
@@ -704,6 +705,7 @@
     - id: s-4811-03
       speaker: Diane
       english: Now I can't get used to how quiet it is.
+      spoken: Now I can't get yoost to how quiet it is.
       korean: 이제는 이렇게 조용한 게 적응이 안 돼.
       notes:
         - phrase: get used to
@@ -891,6 +893,7 @@
     - id: s-4816-02
       speaker: Jay
       english: The three of us used to hang out every weekend.
+      spoken: The three of us yoost to hang out every weekend.
       korean: 우리 셋이 주말마다 같이 놀았잖아.
     - id: s-4816-03
       speaker: Stuart

@@ -725,6 +725,7 @@
     - id: s-1214-15
       speaker: Groom
       english: My wife. That's going to take some getting used to.
+      spoken: My wife. That's going to take some getting yoost to.
       korean: 아내라니. 익숙해지려면 시간이 좀 걸리겠네요.
 
 - id: d-1215
@@ -1575,6 +1576,7 @@
     - id: s-1232-02
       speaker: Marla
       english: Have you seen this band play live before?
+      spoken: Have you seen this band play lighve before?
       korean: 이 밴드 라이브 공연 보신 적 있어요?
     - id: s-1232-03
       speaker: Quinn
@@ -1794,6 +1796,7 @@
     - id: s-1237-03
       speaker: Coach
       english: You finished a marathon? You used to hide during warm-ups.
+      spoken: You finished a marathon? You yoost to hide during warm-ups.
       korean: 네가 마라톤을 완주했다고? 준비 운동 때마다 숨던 애가.
     - id: s-1237-04
       speaker: Tamar

@@ -1516,6 +1516,7 @@
     - id: s-3627-02
       speaker: Gloria
       english: It took me months to get used to it.
+      spoken: It took me months to get yoost to it.
       korean: 저도 적응하는 데 몇 달 걸렸어요.
       notes:
         - phrase: get used to

@@ -393,6 +393,7 @@
     - id: s-5206-10
       speaker: Miyoung
       english: My old teacher used to tap my hand with a pencil.
+      spoken: My old teacher yoost to tap my hand with a pencil.
       korean: 옛날 선생님이 연필로 제 손을 톡톡 때리곤 하셨거든요.
     - id: s-5206-11
       speaker: Teacher
@@ -817,6 +818,7 @@
     - id: s-5214-02
       speaker: Ramon
       english: In salsa, if we both lead, somebody gets stepped on.
+      spoken: In salsa, if we both leed, somebody gets stepped on.
       korean: 살사에서는 둘 다 리드하면 누군가 발을 밟혀요.
     - id: s-5214-03
       speaker: Hilary
@@ -1032,6 +1034,7 @@
     - id: s-5219-03
       speaker: Naya
       english: Before you decide, read this message that came in yesterday.
+      spoken: Before you decide, reed this message that came in yesterday.
       korean: 결정하기 전에 어제 온 이 메시지 좀 읽어 봐.
     - id: s-5219-04
       speaker: Naya
@@ -1056,6 +1059,7 @@
     - id: s-5219-07
       speaker: Fritz
       english: I could manage that, and let's invite him on as a guest.
+      spoken: I could manage that, and let's invight him on as a guest.
       korean: 그 정도는 할 수 있어. 그리고 그분을 게스트로 모시자.
 
 - id: d-5220

@@ -1286,6 +1286,7 @@
     - id: s-5625-08
       speaker: Tobin
       english: Then I'll leave that much in and close it online in June.
+      spoken: Then I'll leave that much in and cloze it online in June.
       korean: 그럼 그만큼만 남겨 두고 6월에 온라인으로 해지할게요.
 
 - id: d-5626

@@ -1415,6 +1415,7 @@
     - id: s-1628-09
       speaker: Kyle
       english: A hundred, unless her mother invites anyone else.
+      spoken: A hundred, unless her mother invights anyone else.
       korean: 100명이요, 장모님이 더 부르지만 않으시면요.
       notes:
         - phrase: unless

@@ -294,6 +294,7 @@
     - id: s-4405-07
       speaker: Dr. Moss
       english: Send me your resume, and tell me why you want to go.
+      spoken: Send me your rez-oo-may, and tell me why you want to go.
       korean: 이력서를 보내 주고, 왜 가고 싶은지도 알려 줘요.
     - id: s-4405-08
       speaker: Taeho
@@ -345,6 +346,7 @@
     - id: s-4406-07
       speaker: Tutor
       english: Stick with it for a month, and record yourself once a week.
+      spoken: Stick with it for a month, and rekord yourself once a week.
       korean: 한 달만 꾸준히 하면서 일주일에 한 번씩 녹음해 보세요.
       notes:
         - phrase: Stick with it
@@ -403,6 +405,7 @@
     - id: s-4408-01
       speaker: Mrs. Bae
       english: He used to love school, but now he begs to stay home.
+      spoken: He yoost to love school, but now he begs to stay home.
       korean: 전에는 학교를 좋아했는데 이제는 집에 있겠다고 사정해요.
     - id: s-4408-02
       speaker: Mr. Tate
@@ -604,6 +607,7 @@
     - id: s-4411-05
       speaker: Mom
       english: Will you still be able to graduate on time?
+      spoken: Will you still be able to gradjuate on time?
       korean: 그래도 제때 졸업할 수는 있니?
     - id: s-4411-06
       speaker: Dexter
@@ -612,6 +616,7 @@
     - id: s-4411-07
       speaker: Mom
       english: I need some time to get used to the idea.
+      spoken: I need some time to get yoost to the idea.
       korean: 엄마는 받아들일 시간이 좀 필요하구나.
     - id: s-4411-08
       speaker: Mom
@@ -949,6 +954,7 @@
     - id: s-4418-03
       speaker: Hyerin
       english: If I don't get into accounting, I can't graduate this spring.
+      spoken: If I don't get into accounting, I can't gradjuate this spring.
       korean: 회계학을 못 들으면 이번 봄에 졸업을 못 해.
     - id: s-4418-04
       speaker: Colby
@@ -1383,6 +1389,7 @@
     - id: s-4428-01
       speaker: Asha
       english: Close the book, and try explaining it to me in your own words.
+      spoken: Cloze the book, and try explaining it to me in your own words.
       korean: 책 덮고 네가 이해한 대로 나한테 설명해 봐.
       notes:
         - phrase: in your own words

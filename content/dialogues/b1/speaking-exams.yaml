@@ -231,6 +231,7 @@
     - id: s-6404-03
       speaker: Taeyang
       english: It helps me wind down while I'm doing the dishes.
+      spoken: It helps me wined down while I'm doing the dishes.
       korean: 설거지하면서 긴장을 푸는 데 도움이 됩니다.
       notes:
         - phrase: wind down
@@ -271,6 +272,7 @@
     - id: s-6404-09
       speaker: Examiner
       english: Finally, tell me about a memorable live performance.
+      spoken: Finally, tell me about a memorable lighve performance.
       korean: 마지막으로 기억에 남는 라이브 공연에 대해 말해 주세요.
     - id: s-6404-10
       speaker: Taeyang
@@ -875,6 +877,7 @@
     - id: s-6416-05
       speaker: Dasom
       english: She used to run up our stairs carrying bags of rice.
+      spoken: She yoost to run up our stairs carrying bags of rice.
       korean: 쌀 포대를 메고 저희 집 계단을 뛰어오르곤 했습니다.
     - id: s-6416-06
       speaker: Dasom
@@ -1080,6 +1083,7 @@
     - id: s-6419-16
       speaker: Byungho
       english: I'll record them and send them to you the night before.
+      spoken: I'll rekord them and send them to you the night before.
       korean: 녹음해서 전날 밤에 보내 드릴게요.
 
 - id: d-6420
@@ -1236,6 +1240,7 @@
     - id: s-6423-05
       speaker: Nahyun
       english: As a result, most ordinary people couldn't read or write.
+      spoken: As a result, most ordinary people couldn't reed or write.
       korean: 그 결과 평범한 사람들 대부분은 읽고 쓰지 못했습니다.
     - id: s-6423-06
       speaker: Nahyun

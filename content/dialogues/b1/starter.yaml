@@ -187,6 +187,7 @@
     - id: s-0028-07
       speaker: Marcus
       english: I used to have just one cup with breakfast.
+      spoken: I yoost to have just one cup with breakfast.
       korean: 예전에는 아침 먹으면서 딱 한 잔 마셨어요.
       notes:
         - phrase: used to
@@ -671,6 +672,7 @@
     - id: s-0036-02
       speaker: Woojin
       english: So the host invites people over and makes them cook?
+      spoken: So the host invights people over and makes them cook?
       korean: 그러니까 집주인이 사람들을 불러 놓고 요리를 시킨다고?
     - id: s-0036-03
       speaker: Carla

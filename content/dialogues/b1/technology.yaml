@@ -1036,6 +1036,7 @@
     - id: s-6019-02
       speaker: Harriet
       english: I already looked there. Could you read my address back to me?
+      spoken: I already looked there. Could you reed my address back to me?
       korean: 거기도 봤어요. 제 주소를 한번 읽어 주시겠어요?
     - id: s-6019-03
       speaker: Agent
@@ -1127,6 +1128,7 @@
     - id: s-6020-13
       speaker: Desmond
       english: Close that tab, and you should be all set.
+      spoken: Cloze that tab, and you should be all set.
       korean: 그 탭을 닫으시면 다 된 거예요.
       notes:
         - phrase: all set
@@ -1350,6 +1352,7 @@
     - id: s-6025-00
       speaker: Cyrus
       english: Ever since the update, I can't find anything in this app.
+      spoken: Ever since the up-date, I can't find anything in this app.
       korean: 업데이트한 뒤로 이 앱에서 아무것도 못 찾겠어.
     - id: s-6025-01
       speaker: Joanie
@@ -1401,6 +1404,7 @@
     - id: s-6026-04
       speaker: Tobias
       english: I've had fifteen years to get used to it.
+      spoken: I've had fifteen years to get yoost to it.
       korean: 저는 15년을 써서 익숙하거든요.
     - id: s-6026-05
       speaker: Anneke

@@ -1264,6 +1264,7 @@
     - id: s-2823-09
       speaker: Iris
       english: Why didn't you read that part first? Let's go!
+      spoken: Why didn't you reed that part first? Let's go!
       korean: 그 부분을 먼저 읽었어야지! 가자!
 
 - id: d-2824

@@ -450,6 +450,7 @@
     - id: s-2409-00
       speaker: Recruiter
       english: I see there's a two-year gap on your resume.
+      spoken: I see there's a two-year gap on your rez-oo-may.
       korean: 이력서에 2년 공백이 있네요.
     - id: s-2409-01
       speaker: Recruiter
@@ -494,6 +495,7 @@
     - id: s-2409-08
       speaker: Recruiter
       english: That's real experience, so you should add it to your resume.
+      spoken: That's real experience, so you should add it to your rez-oo-may.
       korean: 그것도 엄연한 경력이니 이력서에 넣으셔야겠는데요.
 
 - id: d-2410
@@ -1251,6 +1253,7 @@
     - id: s-2424-07
       speaker: Norm
       english: Oh, that's much better. I suppose I could get used to this.
+      spoken: Oh, that's much better. I suppose I could get yoost to this.
       korean: 오, 훨씬 낫네요. 이 정도면 적응할 수 있겠어요.
       notes:
         - phrase: get used to

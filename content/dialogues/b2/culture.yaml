@@ -809,6 +809,7 @@
     - id: s-7314-00
       speaker: Minseok
       english: My Australian teammates used to be so polite, and now they mock everything I do.
+      spoken: My Australian teammates yoost to be so polite, and now they mock everything I do.
       korean: 호주 팀 동료들이 전엔 그렇게 공손하더니 이젠 제가 뭘 해도 놀려요.
     - id: s-7314-01
       speaker: Tegan
@@ -1135,6 +1136,7 @@
     - id: s-7320-00
       speaker: Marta
       english: I've noticed the close button is worn smooth in every elevator in Seoul.
+      spoken: I've noticed the cloze button is worn smooth in every elevator in Seoul.
       korean: 서울은 엘리베이터마다 닫힘 버튼이 반들반들하게 닳아 있더라고요.
     - id: s-7320-01
       speaker: Hyunsik
@@ -1147,6 +1149,7 @@
     - id: s-7320-02
       speaker: Marta
       english: I used to roll my eyes, but now a two-day delivery feels like an insult.
+      spoken: I yoost to roll my eyes, but now a two-day delivery feels like an insult.
       korean: 전엔 어이없어했는데 이제는 배송이 이틀 걸리면 모욕처럼 느껴져요.
     - id: s-7320-03
       speaker: Hyunsik
@@ -1381,6 +1384,7 @@
     - id: s-7326-00
       speaker: Wendell
       english: No offense, but why read a review when I can see ten thousand ratings?
+      spoken: No offense, but why reed a review when I can see ten thousand ratings?
       korean: 기분 나쁘게 듣진 마세요. 평점 만 개를 볼 수 있는데 평론을 왜 읽어요?
       notes:
         - phrase: No offense
@@ -1413,6 +1417,7 @@
     - id: s-7326-06
       speaker: Critic
       english: Then ignore my stars, and read me afterward when you can't stop thinking about one.
+      spoken: Then ignore my stars, and reed me afterward when you can't stop thinking about one.
       korean: 그럼 제 별점은 무시하시고, 자꾸 생각나는 영화가 생기면 그때 제 글을 읽으세요.
     - id: s-7326-07
       speaker: Wendell
@@ -1440,6 +1445,7 @@
     - id: s-7327-01
       speaker: Taeyang
       english: It used to be blood types, and it's really just a way to break the ice.
+      spoken: It yoost to be blood types, and it's really just a way to break the ice.
       korean: 예전엔 혈액형이었어. 사실 그냥 어색함을 깨는 방법이야.
     - id: s-7327-02
       speaker: Gemma
@@ -1487,6 +1493,7 @@
     - id: s-7328-04
       speaker: Elliot
       english: It'll take some getting used to, but go ahead and pour me more tea.
+      spoken: It'll take some getting yoost to, but go ahead and pour me more tea.
       korean: 익숙해지려면 좀 걸리겠지만, 그럼 차나 더 따라 줘.
 
 - id: d-7329
@@ -1514,6 +1521,7 @@
     - id: s-7329-03
       speaker: Anselm
       english: Then read that last one again, and this time I'll simply listen.
+      spoken: Then reed that last one again, and this time I'll simply listen.
       korean: 그럼 마지막 시를 다시 읽어 주세요. 이번엔 그냥 들어 볼게요.
 
 - id: d-7330

@@ -249,6 +249,7 @@
     - id: s-6902-30
       speaker: Mr. Ward
       english: You're Linda's boy, aren't you? You used to steal those tomatoes.
+      spoken: You're Linda's boy, aren't you? You yoost to steal those tomatoes.
       korean: 린다 씨네 아들 맞죠? 예전에 그 토마토 서리하던.
     - id: s-6902-31
       speaker: Chair
@@ -319,6 +320,7 @@
     - id: s-6904-00
       speaker: Aide
       english: We're two points ahead, so can I tell the press we've taken the lead?
+      spoken: We're two points ahead, so can I tell the press we've taken the leed?
       korean: 2포인트 앞서니까 언론에 선두로 올라섰다고 말해도 되죠?
     - id: s-6904-01
       speaker: Pollster
@@ -771,6 +773,7 @@
     - id: s-6912-02
       speaker: Owner
       english: Foreign bikes cost more now, but so do the gears and tires I import.
+      spoken: Foreign bikes cost more now, but so do the gears and tires I importt.
       korean: 외국 자전거가 비싸졌지만 제가 수입하는 기어와 타이어도 비싸졌거든요.
     - id: s-6912-03
       speaker: Reporter
@@ -886,6 +889,7 @@
     - id: s-6913-13
       speaker: Eric
       english: He went quiet and said that's what he used to ask his students.
+      spoken: He went quiet and said that's what he yoost to ask his students.
       korean: 한참 말이 없으시더니 예전에 학생들한테 하던 질문이라고 하시더라.
     - id: s-6913-14
       speaker: Nina

@@ -436,6 +436,7 @@
     - id: s-4907-03
       speaker: Vince
       english: I used to hide under there whenever Mom and Dad were fighting.
+      spoken: I yoost to hide under there whenever Mom and Dad were fighting.
       korean: 엄마 아빠 싸우실 때마다 난 할머니 댁에 가서 그 밑에 숨었어.
     - id: s-4907-04
       speaker: Vince
@@ -566,6 +567,7 @@
     - id: s-4909-11
       speaker: Marcus
       english: I've been avoiding your calls because they used to end in a fight.
+      spoken: I've been avoiding your calls because they yoost to end in a fight.
       korean: 통화만 하면 싸움으로 끝나곤 해서 전화를 피했어.
     - id: s-4909-12
       speaker: Dawn
@@ -1608,6 +1610,7 @@
     - id: s-4931-05
       speaker: Dennis
       english: Then let's invite them both and let them sort it out like adults.
+      spoken: Then let's invight them both and let them sort it out like adults.
       korean: 그럼 둘 다 부르고 어른답게 알아서 하라고 하자.
     - id: s-4931-06
       speaker: Olga

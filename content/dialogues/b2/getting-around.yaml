@@ -617,6 +617,7 @@
     - id: s-3310-01
       speaker: Rashid
       english: I told myself I'd get used to it, but it's starting to take a toll.
+      spoken: I told myself I'd get yoost to it, but it's starting to take a toll.
       korean: 익숙해질 거라고 스스로 다독였는데 슬슬 몸이 축나네요.
       notes:
         - phrase: take a toll
@@ -982,6 +983,7 @@
     - id: s-3317-04
       speaker: Bokyung
       english: A free bus is no use to me if it only comes every forty minutes.
+      spoken: A free bus is no yooss to me if it only comes every forty minutes.
       korean: 40분에 한 대만 오면 공짜 버스도 나한텐 소용없어.
     - id: s-3317-05
       speaker: Anders
@@ -1460,6 +1462,7 @@
     - id: s-3327-03
       speaker: Cabbie
       english: It used to take years to learn the city, whereas now anyone with a phone can do it.
+      spoken: It yoost to take years to learn the city, whereas now anyone with a phone can do it.
       korean: 예전엔 길 익히는 데 몇 년이 걸렸는데 지금은 휴대폰만 있으면 누구나 하죠.
       notes:
         - phrase: whereas
@@ -1538,6 +1541,7 @@
     - id: s-3329-02
       speaker: Agent
       english: Mainly hard braking, phone use, and the time of day you're on the road.
+      spoken: Mainly hard braking, phone yooss, and the time of day you're on the road.
       korean: 주로 급제동, 휴대폰 사용, 그리고 운전하시는 시간대요.
     - id: s-3329-03
       speaker: Preston

@@ -35,6 +35,7 @@
     - id: s-1300-05
       speaker: Jonas
       english: Here's mine, although I doubt you have much use for a bridge inspector.
+      spoken: Here's mine, although I doubt you have much yooss for a bridge inspector.
       korean: 제 거 드릴게요, 교량 점검원이 쓸모가 있을지는 모르겠지만요.
     - id: s-1300-06
       speaker: Astrid
@@ -438,6 +439,7 @@
     - id: s-1309-01
       speaker: Dr. Amari
       english: By all means, but please don't read out that entire biography.
+      spoken: By all means, but please don't reed out that entire biography.
       korean: 얼마든지요, 다만 그 약력을 전부 읽지는 말아 주세요.
       notes:
         - phrase: By all means
@@ -584,6 +586,7 @@
     - id: s-1311-01
       speaker: Sangwoo
       english: I'm more of a handshake person, but please don't read anything into it.
+      spoken: I'm more of a handshake person, but please don't reed anything into it.
       korean: 저는 악수가 더 편한 쪽인데, 다른 뜻으로 받아들이지는 마세요.
       notes:
         - phrase: more of a
@@ -607,6 +610,7 @@
     - id: s-1312-00
       speaker: Marisol
       english: Isn't that the editor you used to work for, over by the window?
+      spoken: Isn't that the editor you yoost to work for, over by the window?
       korean: 저기 창가에 있는 분, 네가 예전에 모시던 편집장 아니야?
     - id: s-1312-01
       speaker: Marisol
@@ -1152,6 +1156,7 @@
     - id: s-1323-02
       speaker: Harriet
       english: I hope I'm not reopening a wound by bringing it up months later.
+      spoken: I hope I'm not reopening a woond by bringing it up months later.
       korean: 몇 달이나 지나서 얘기를 꺼내 상처를 다시 건드리는 건 아닌지 모르겠어요.
     - id: s-1323-03
       speaker: Dmitri
@@ -1653,6 +1658,7 @@
     - id: s-1334-00
       speaker: Winnie
       english: I saw the sign on the door, and I was hoping I'd misread it.
+      spoken: I saw the sign on the door, and I was hoping I'd mis-red it.
       korean: 문에 붙은 안내문 봤어요, 제가 잘못 읽은 거였으면 했는데요.
     - id: s-1334-01
       speaker: Owner

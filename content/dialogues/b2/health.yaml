@@ -23,6 +23,7 @@
     - id: s-3700-02
       speaker: Martin
       english: But he showed me the tear, and it looked pretty alarming to me.
+      spoken: But he showed me the tair, and it looked pretty alarming to me.
       korean: 하지만 찢어진 데를 보여 주셨는데 제 눈에는 꽤 심각해 보이던데요.
     - id: s-3700-03
       speaker: Surgeon
@@ -113,6 +114,7 @@
     - id: s-3702-05
       speaker: Therapist
       english: Is there anything you used to enjoy that has fallen by the wayside?
+      spoken: Is there anything you yoost to enjoy that has fallen by the wayside?
       korean: 예전엔 즐겼는데 어느새 손을 놓게 된 게 있나요?
       notes:
         - phrase: fallen by the wayside
@@ -121,6 +123,7 @@
     - id: s-3702-06
       speaker: Daniel
       english: I used to cook for friends every Sunday, and now I eat cereal over the sink.
+      spoken: I yoost to cook for friends every Sunday, and now I eat cereal over the sink.
       korean: 일요일마다 친구들에게 요리를 해 줬는데, 지금은 싱크대 앞에 서서 시리얼을 먹어요.
     - id: s-3702-07
       speaker: Therapist
@@ -380,6 +383,7 @@
     - id: s-3707-02
       speaker: Harold
       english: I wish it were that impressive, but I was putting on a sock.
+      spoken: I wish it were that impressive, but I was put-ing on a sock.
       korean: 그런 그럴듯한 이유면 좋겠는데, 양말 신다가 그랬어.
 
 - id: d-3708
@@ -749,6 +753,7 @@
     - id: s-3714-02
       speaker: Dentist
       english: A night guard will limit the damage, though it won't address the underlying stress.
+      spoken: A night guard will limit the damage, though it won't uh-dress the underlying stress.
       korean: 마우스피스를 끼면 손상은 줄겠지만 근본 원인인 스트레스가 해결되진 않아요.
     - id: s-3714-03
       speaker: Sabrina
@@ -1483,6 +1488,7 @@
     - id: s-3728-00
       speaker: Zack
       english: The ringing used to fade after a show, but this time it hasn't let up in weeks.
+      spoken: The ringing yoost to fade after a show, but this time it hasn't let up in weeks.
       korean: 전엔 공연 끝나면 귀울림이 가라앉았는데 이번엔 몇 주째 그치질 않아요.
       notes:
         - phrase: let up

@@ -23,6 +23,7 @@
     - id: s-5300-03
       speaker: Soyeon
       english: But I've been down that road before, back when I used to bake.
+      spoken: But I've been down that road before, back when I yoost to bake.
       korean: 근데 예전에 베이킹할 때 이미 겪어 본 일이야.
       notes:
         - phrase: been down that road
@@ -411,6 +412,7 @@
     - id: s-5304-08
       speaker: Caleb
       english: I'm not happy about it, but I did agree. Lead the way.
+      spoken: I'm not happy about it, but I did agree. Leed the way.
       korean: 내키진 않지만 나도 동의했으니까. 앞장서.
 
 - id: d-5305
@@ -540,6 +542,7 @@
     - id: s-5307-08
       speaker: Teacher
       english: Play nothing but these four measures, at half speed, and record yourself on Friday.
+      spoken: Play nothing but these four measures, at half speed, and rekord yourself on Friday.
       korean: 이 네 마디만 절반 속도로 켜고, 금요일에 녹음해 보세요.
 
 - id: d-5308
@@ -567,6 +570,7 @@
     - id: s-5308-02
       speaker: Captain
       english: It's about Nina, who was close to tears after you yelled about her serve.
+      spoken: It's about Nina, who was close to tiers after you yelled about her serve.
       korean: 니나 씨 얘기예요. 서브 갖고 소리 지르신 뒤에 울기 직전이었어요.
     - id: s-5308-03
       speaker: Brody
@@ -681,6 +685,7 @@
     - id: s-5310-03
       speaker: Zadie
       english: Then read one that I've listened to, and we'll see who remembers more.
+      spoken: Then reed one that I've listened to, and we'll see who remembers more.
       korean: 그럼 내가 들은 책을 하나 읽어 봐. 누가 더 많이 기억하나 보자.
 
 - id: d-5311
@@ -920,6 +925,7 @@
     - id: s-5315-05
       speaker: Visitor
       english: I'm so used to instant results that I doubt I'd have the patience.
+      spoken: I'm so yoost to instant results that I doubt I'd have the patience.
       korean: 저는 바로 결과가 나오는 데 익숙해서 그런 인내심이 있을지 모르겠어요.
     - id: s-5315-06
       speaker: Mr. Yoon
@@ -1382,10 +1388,12 @@
     - id: s-5325-02
       speaker: Dirk
       english: I know it's irrational, but it used to feel like they belonged to me.
+      spoken: I know it's irrational, but it yoost to feel like they belonged to me.
       korean: 말이 안 되는 건 아는데, 전에는 나만의 밴드 같았거든.
     - id: s-5325-03
       speaker: Yumi
       english: That girl in front is hearing them live for the first time, so let her enjoy it.
+      spoken: That girl in front is hearing them lighve for the first time, so let her enjoy it.
       korean: 앞에 저 애는 라이브를 처음 듣는 거야. 그러니까 즐기게 놔둬.
 
 - id: d-5326

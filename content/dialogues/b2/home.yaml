@@ -161,6 +161,7 @@
     - id: s-4102-14
       speaker: Luis
       english: Fine, but if they refuse, I need to know you're prepared to let it go.
+      spoken: Fine, but if they ree-fuse, I need to know you're prepared to let it go.
       korean: 좋아, 하지만 거절당하면 포기할 각오가 돼 있는지는 알아야겠어.
     - id: s-4102-15
       speaker: Graham
@@ -1597,6 +1598,7 @@
     - id: s-4130-05
       speaker: Byron
       english: Maybe I'm clinging to a life we don't actually lead anymore.
+      spoken: Maybe I'm clinging to a life we don't actually leed anymore.
       korean: 어쩌면 내가 이젠 살지도 않는 삶에 매달리고 있는 건지도 모르겠다.
     - id: s-4130-06
       speaker: Noelle

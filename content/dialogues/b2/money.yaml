@@ -217,6 +217,7 @@
     - id: s-5702-23
       speaker: Planner
       english: Three years of that would let your savings grow untouched and close most of the gap.
+      spoken: Three years of that would let your savings grow untouched and cloze most of the gap.
       korean: 3년만 그렇게 하시면 저축은 손대지 않은 채 불어나고 부족분도 대부분 메워집니다.
     - id: s-5702-24
       speaker: Judith
@@ -359,6 +360,7 @@
     - id: s-5704-04
       speaker: Darius
       english: I suppose each upgrade felt like a treat for a month and then became normal.
+      spoken: I suppose each up-grade felt like a treat for a month and then became normal.
       korean: 하나씩 좋은 걸로 바꿀 때마다 한 달은 호사 같다가 그다음엔 당연해졌나 봐.
     - id: s-5704-05
       speaker: Celia
@@ -375,6 +377,7 @@
     - id: s-5704-07
       speaker: Celia
       english: Then start there, and send your next raise straight to savings before you get used to it.
+      spoken: Then start there, and send your next raise straight to savings before you get yoost to it.
       korean: 그럼 거기서부터 시작하고, 다음에 오르는 월급은 익숙해지기 전에 바로 저축으로 돌려.
     - id: s-5704-08
       speaker: Darius
@@ -583,6 +586,7 @@
     - id: s-5708-03
       speaker: Adviser
       english: You've clearly done your homework, and yes, it does compound over time.
+      spoken: You've clearly done your homework, and yes, it does cumpound over time.
       korean: 미리 많이 알아보셨군요. 네, 시간이 지나면 복리로 불어나는 게 맞습니다.
       notes:
         - phrase: done your homework
@@ -657,6 +661,7 @@
     - id: s-5710-02
       speaker: Accountant
       english: Your employer used to withhold taxes for you, whereas your clients don't.
+      spoken: Your employer yoost to withhold taxes for you, whereas your clients don't.
       korean: 전에는 회사가 세금을 원천 징수했지만 의뢰인들은 그렇게 하지 않거든요.
       notes:
         - phrase: withhold taxes
@@ -1246,6 +1251,7 @@
     - id: s-5721-02
       speaker: Mom
       english: Even with our help, you'd graduate a hundred and forty thousand dollars in debt.
+      spoken: Even with our help, you'd gradjuate a hundred and forty thousand dollars in debt.
       korean: 우리가 도와줘도 넌 14만 달러 빚을 지고 졸업하게 돼.
     - id: s-5721-03
       speaker: Aiden

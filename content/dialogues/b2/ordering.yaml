@@ -882,6 +882,7 @@
     - id: s-1717-07
       speaker: Marcy
       english: It never used to matter, but money's been tight since my hours were cut.
+      spoken: It never yoost to matter, but money's been tight since my hours were cut.
       korean: 전에는 상관없었는데 근무 시간이 줄고 나서 형편이 빠듯해.
       notes:
         - phrase: money's been tight
@@ -1462,6 +1463,7 @@
     - id: s-1729-07
       speaker: Printer
       english: I'll send a new proof within the hour, and let's both read it twice.
+      spoken: I'll send a new proof within the hour, and let's both reed it twice.
       korean: 한 시간 안에 새 교정본을 보낼 테니 우리 둘 다 두 번씩 읽읍시다.
 
 - id: d-1730
@@ -1553,6 +1555,7 @@
     - id: s-1730-15
       speaker: Miles
       english: Read the order back, no matter how sure I am that I've got it.
+      spoken: Reed the order back, no matter how sure I am that I've got it.
       korean: 아무리 확실해도 주문을 다시 읽어 드리는 거요.
     - id: s-1730-16
       speaker: Lucinda

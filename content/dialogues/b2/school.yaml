@@ -89,6 +89,7 @@
     - id: s-4502-02
       speaker: Junseo
       english: I did use that article, but I listed it at the end with my other sources.
+      spoken: I did yooz that article, but I listed it at the end with my other sources.
       korean: 그 논문을 참고한 건 맞지만, 다른 자료와 함께 맨 뒤에 적어 두었습니다.
     - id: s-4502-03
       speaker: Dr. Hale
@@ -161,6 +162,7 @@
     - id: s-4502-15
       speaker: Dr. Hale
       english: Close the article before you write, and give the author credit either way.
+      spoken: Cloze the article before you write, and give the author credit either way.
       korean: 쓰기 전에 논문을 덮으세요. 그리고 어느 경우든 저자를 밝히고요.
     - id: s-4502-16
       speaker: Junseo
@@ -184,6 +186,7 @@
     - id: s-4503-01
       speaker: Hyunwoo
       english: Can you blame them? Helping you could literally cost them an A.
+      spoken: Can you blame them? Helping you could literally cost them an ay.
       korean: 걔들을 탓할 수 있겠어? 널 도와줬다가 정말로 A를 놓칠 수도 있는데.
     - id: s-4503-02
       speaker: Sabrina
@@ -196,6 +199,7 @@
     - id: s-4503-03
       speaker: Hyunwoo
       english: On the other hand, if everybody gets an A, the grade stops meaning anything.
+      spoken: On the other hand, if everybody gets an ay, the grade stops meaning anything.
       korean: 반대로 모두가 A를 받으면 성적이 아무 의미도 없어지잖아.
     - id: s-4503-04
       speaker: Sabrina
@@ -369,6 +373,7 @@
     - id: s-4506-11
       speaker: Dad
       english: Once you get used to a paycheck, it's hard to be a broke student again.
+      spoken: Once you get yoost to a paycheck, it's hard to be a broke student again.
       korean: 월급에 한번 익숙해지면 다시 빈털터리 학생이 되기가 어렵거든.
     - id: s-4506-12
       speaker: Delia
@@ -762,6 +767,7 @@
     - id: s-4513-16
       speaker: Chair
       english: Then unless anyone objects, we'll postpone the vote until the April meeting.
+      spoken: Then unless anyone objex, we'll postpone the vote until the April meeting.
       korean: 그럼 이의가 없으시면 표결은 4월 회의로 미루겠습니다.
 
 - id: d-4514
@@ -844,6 +850,7 @@
     - id: s-4515-07
       speaker: Instructor
       english: That's the idea, so let's record you today and compare it in eight weeks.
+      spoken: That's the idea, so let's rekord you today and compare it in eight weeks.
       korean: 바로 그거예요. 오늘 녹음해 두고 8주 뒤에 비교해 봅시다.
 
 - id: d-4516
@@ -969,6 +976,7 @@
     - id: s-4518-02
       speaker: Lecturer
       english: Apparently I read from my slides, which, much as I hate to admit it, is true.
+      spoken: Apparently I reed from my slides, which, much as I hate to admit it, is true.
       korean: 제가 슬라이드를 그대로 읽는대요. 인정하긴 싫지만 사실이고요.
       notes:
         - phrase: much as
@@ -1244,6 +1252,7 @@
     - id: s-4523-04
       speaker: Ms. Quinn
       english: Out of curiosity, do you read much for pleasure these days?
+      spoken: Out of curiosity, do you reed much for pleasure these days?
       korean: 궁금해서 그러는데, 요즘 재미로 책을 많이 읽으세요?
     - id: s-4523-05
       speaker: Father

@@ -518,6 +518,7 @@
     - id: s-2109-07
       speaker: Alistair
       english: To be fair, I would prefer drawers that actually open and close.
+      spoken: To be fair, I would prefer drawers that actually open and cloze.
       korean: 사실 나도 제대로 여닫히는 서랍이 더 좋긴 해.
     - id: s-2109-08
       speaker: Ken

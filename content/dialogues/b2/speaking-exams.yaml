@@ -437,6 +437,7 @@
     - id: s-6506-04
       speaker: Yewon
       english: Bus use dipped briefly before leveling off at roughly a quarter.
+      spoken: Bus yooss dipped briefly before leveling off at roughly a quarter.
       korean: 버스 이용은 잠깐 줄었다가 약 4분의 1 선에서 안정됐습니다.
       notes:
         - phrase: leveling off
@@ -677,6 +678,7 @@
     - id: s-6510-02
       speaker: Hyejin
       english: I've spent months in front of a mirror trying to perfect my R.
+      spoken: I've spent months in front of a mirror trying to perfekt my R.
       korean: 거울 앞에서 R 발음을 완벽하게 하려고 몇 달을 보냈는데요.
     - id: s-6510-03
       speaker: Coach
@@ -791,6 +793,7 @@
     - id: s-6512-03
       speaker: Taewoo
       english: They probably read as much as ever, just in much shorter pieces.
+      spoken: They probably reed as much as ever, just in much shorter pieces.
       korean: 아마 예전만큼 많이 읽겠지만 훨씬 짧은 글로 읽을 뿐입니다.
 
 - id: d-6513
@@ -1101,6 +1104,7 @@
     - id: s-6518-01
       speaker: Carol
       english: They're trained to stay neutral, so I wouldn't read too much into it.
+      spoken: They're trained to stay neutral, so I wouldn't reed too much into it.
       korean: 중립을 지키도록 훈련받으니까 너무 의미를 두지는 마.
       notes:
         - phrase: read too much into
@@ -1269,6 +1273,7 @@
     - id: s-6522-00
       speaker: Examiner
       english: The university plans to close its library at ten, citing low use and high costs.
+      spoken: The university plans to close its library at ten, citing low yooss and high costs.
       korean: 대학이 낮은 이용률과 높은 비용을 이유로 도서관을 10시에 닫으려고 해요.
       notes:
         - phrase: citing
@@ -1426,6 +1431,7 @@
     - id: s-6525-05
       speaker: Examiner
       english: What measures have companies taken to address the problem?
+      spoken: What measures have companies taken to uh-dress the problem?
       korean: 기업들은 그 문제를 해결하려고 어떤 조치를 취했나요?
       notes:
         - phrase: address the problem

@@ -306,6 +306,7 @@
     - id: s-6105-05
       speaker: Analyst
       english: That used to work, but nowadays they're often better written than ours.
+      spoken: That yoost to work, but nowadays they're often better written than ours.
       korean: 예전엔 통했지만 요즘은 저희 메일보다 잘 쓴 경우도 많아요.
     - id: s-6105-06
       speaker: Gloria
@@ -628,6 +629,7 @@
     - id: s-6111-09
       speaker: Warren
       english: Mom did that, the same woman who used to print out her emails?
+      spoken: Mom did that, the same woman who yoost to print out her emails?
       korean: 이메일을 종이로 뽑아 보시던 그 엄마가 그걸 하셨다고?
     - id: s-6111-10
       speaker: Celeste
@@ -1166,6 +1168,7 @@
     - id: s-6121-02
       speaker: Salesman
       english: It also plays music, suggests recipes, and receives regular software updates.
+      spoken: It also plays music, suggests recipes, and receives regular software up-dates.
       korean: 음악도 틀고 요리법도 추천하고 소프트웨어 업데이트도 정기적으로 받습니다.
     - id: s-6121-03
       speaker: Dolores

@@ -527,6 +527,7 @@
     - id: s-2908-02
       speaker: Jaewon
       english: The reviews are glowing, and the animals look perfectly content to me.
+      spoken: The reviews are glowing, and the animals look perfectly contentt to me.
       korean: 후기는 칭찬 일색이고 내 눈엔 코끼리들도 아주 편안해 보이는데.
     - id: s-2908-03
       speaker: Vanessa
@@ -1370,6 +1371,7 @@
     - id: s-2925-03
       speaker: Roy
       english: It's such a shame, because it used to be so unspoiled.
+      spoken: It's such a shame, because it yoost to be so unspoiled.
       korean: 정말 아쉽네요, 예전엔 때 묻지 않은 곳이었는데.
     - id: s-2925-04
       speaker: Boatman
@@ -1554,6 +1556,7 @@
     - id: s-2929-02
       speaker: Ranger
       english: Multiply that by a million visitors a year, and there'd be no beach left.
+      spoken: Multiply that by a million visitors a year, and there-ud be no beach left.
       korean: 거기에 한 해 방문객 백만 명을 곱하면 해변이 남아나질 않아요.
     - id: s-2929-03
       speaker: Vince

@@ -157,6 +157,7 @@
     - id: s-2502-14
       speaker: Hyun
       english: With all due respect, when did you last read a warning label?
+      spoken: With all due respect, when did you last reed a warning label?
       korean: 실례되는 말씀이지만, 경고문을 마지막으로 읽어 보신 게 언제예요?
       notes:
         - phrase: With all due respect
@@ -421,6 +422,7 @@
     - id: s-2506-03
       speaker: Fatima
       english: Even so, I'll wait for an announcement, and maybe quietly update my resume.
+      spoken: Even so, I'll wait for an announcement, and maybe quietly update my rez-oo-may.
       korean: 그래도 공식 발표를 기다릴래요. 이력서는 조용히 손봐 두고요.
 
 - id: d-2507
@@ -543,6 +545,7 @@
     - id: s-2508-02
       speaker: Gavin
       english: I used to care about this work, and now I'm just going through the motions.
+      spoken: I yoost to care about this work, and now I'm just going through the motions.
       korean: 예전엔 이 일에 애정이 있었는데 지금은 그냥 시늉만 하고 있어요.
       notes:
         - phrase: going through the motions
@@ -1115,6 +1118,7 @@
     - id: s-2520-02
       speaker: Ezra
       english: You asked for an update five times yesterday, twice while I was at lunch.
+      spoken: You asked for an up-date five times yesterday, twice while I was at lunch.
       korean: 어제 진행 상황을 다섯 번 물으셨어요. 두 번은 제가 점심 먹을 때였고요.
     - id: s-2520-03
       speaker: Ezra
