@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { speedChanged } from '@/store/playback/slice';
 import { startPlayback, togglePlayback } from '@/store/playback/thunks';
 import { closeDialogue, switchMode } from '@/store/player/thunks';
@@ -57,12 +59,15 @@ describe('a recording in progress', () => {
     expect(phone.microphone.state).toBe('idle');
   });
 
-  test('is saved when the system pauses the recorder for a call', async () => {
-    await performAction(() => phone.microphone.pauseForSystem());
+  // Android's recorder ignores a call until the call screen backgrounds the app.
+  if (Platform.OS === 'ios') {
+    test('is stopped and saved when a call arrives', async () => {
+      await performAction(() => phone.audio.startCall());
 
-    expect(phone.microphone.state).toBe('idle');
-    expect(getRecording()).toBeDefined();
-  });
+      expect(phone.microphone.state).toBe('idle');
+      expect(getRecording()).toBeDefined();
+    });
+  }
 
   test('stops on a mode change', async () => {
     await dispatchActions(switchMode('dictation'));

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
+import escapeRegExp from 'lodash/escapeRegExp';
 
 import { App } from '@/app/App';
 import { writeRecord } from '@/store/persistence/recordStorage';
@@ -35,13 +36,22 @@ export async function launchPlayer(dialogue = TEA_DIALOGUE) {
 }
 
 export async function pressElement(element: Element) {
-  await fireEvent.press(element);
+  await userEvent.press(element);
   await settleEffects();
 }
 
-export const getButton = (name: Name, scope = screen) => scope.getByRole('button', { name });
-export const getSwitch = (name: Name, scope = screen) => scope.getByRole('switch', { name });
-export const getRadio = (name: Name) => screen.getByRole('radio', { name });
+/** Testing Library includes the private-use glyphs of hidden icons in an accessible name. */
+function createNameMatcher(name: Name) {
+  if (typeof name !== 'string') return name;
+  return new RegExp(`^[\\s\\p{Co}]*${escapeRegExp(name)}[\\s\\p{Co}]*$`, 'u');
+}
+
+export const getButton = (name: Name, scope = screen) =>
+  scope.getByRole('button', { name: createNameMatcher(name) });
+export const getSwitch = (name: Name, scope = screen) =>
+  scope.getByRole('switch', { name: createNameMatcher(name) });
+export const getRadio = (name: Name) =>
+  screen.getByRole('radio', { name: createNameMatcher(name) });
 
 export const pressButton = (name: Name, scope = screen) => pressElement(getButton(name, scope));
 export const pressSwitch = (name: Name, scope = screen) => pressElement(getSwitch(name, scope));
