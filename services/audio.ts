@@ -34,6 +34,7 @@ export function createAudioService(): AudioService {
   const preloader = createAudioPreloader();
   let currentSound: Sound | null = null;
   let sessionActivation: Promise<void> | null = null;
+  let isSessionActive = false;
   let hasLockScreenControls = false;
 
   player.addListener('playbackStatusUpdate', (status) => currentSound?.handleStatus(status));
@@ -46,8 +47,10 @@ export function createAudioService(): AudioService {
 
   async function startSound(sound: Sound, { title, upcomingUris }: PlayRequest): Promise<void> {
     sessionActivation ??= activateSession();
-    await sessionActivation;
+    // An await would let React render the new highlight before the clip starts loading.
+    if (!isSessionActive) await sessionActivation;
     if (sound !== currentSound) return;
+    isSessionActive = true;
     const uri = sound.source.kind === 'clip' ? sound.source.uri : null;
     sound.load(uri !== null && preloader.consumeItem(uri));
     preloader.update(upcomingUris, uri);
@@ -67,6 +70,7 @@ export function createAudioService(): AudioService {
       currentSound = sound;
       startSound(sound, request).catch(() => {
         sessionActivation = null;
+        isSessionActive = false;
         sound.close({ type: 'failed' });
       });
     },
@@ -79,6 +83,7 @@ export function createAudioService(): AudioService {
       currentSound?.close();
       currentSound = null;
       sessionActivation = null;
+      isSessionActive = false;
       hasLockScreenControls = false;
       player.clearLockScreenControls();
       player.replace(null);

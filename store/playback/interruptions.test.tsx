@@ -1,9 +1,8 @@
-import { Platform } from 'react-native';
-
 import { closeDialogue, openDialogue, switchMode } from '@/store/player/thunks';
 import { advanceTime, performAction, waitForSound, waitUntil } from '@/tests/support/phone/clock';
 import { DOG_DIALOGUE } from '@/tests/support/phone/dialogues';
 import { phone } from '@/tests/support/phone/fakePhone';
+import { IS_IOS } from '@/tests/support/phone/platform';
 import {
   dispatchActions,
   getPlayback,
@@ -71,7 +70,7 @@ describe('unplugging headphones', () => {
   });
 
   // On iOS, expo-audio neither pauses a loading player nor reports the route change.
-  if (Platform.OS === 'android') {
+  if (!IS_IOS) {
     test('while a clip loads shows as paused within 2 s', async () => {
       phone.backend.mediaLatencyMs = 1000;
       await dispatchActions(startPlayback(0, 'sentence'));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { closeDialogue, openDialogue, switchMode } from '@/store/player/thunks';
 import { recordingStopRequested } from '@/store/recording/slice';

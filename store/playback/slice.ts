@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PlaybackScope, PlaybackStep } from '@/domain/playbackSteps';
 import { connectionRestored } from '@/store/device/slice';
+import { createIdMap } from '@/store/idMap';
 import { starRemoved } from '@/store/stars/slice';
 import type { Sentence } from '@/types/catalogue';
 import type { PracticeMode, RepeatMode, Speed } from '@/types/practice';
@@ -46,7 +47,7 @@ const initialState: PlaybackState = {
   learnerSpeaker: null,
   step: null,
   stepDurationMs: null,
-  clipDurationsMs: {},
+  clipDurationsMs: createIdMap(),
   lastRevealedIndex: -1,
   hasReachedEnd: false,
 };

@@ -1,10 +1,9 @@
-import { Platform } from 'react-native';
-
 import { speedChanged } from '@/store/playback/slice';
 import { startPlayback, togglePlayback } from '@/store/playback/thunks';
 import { closeDialogue, switchMode } from '@/store/player/thunks';
 import { advanceTime, performAction, waitUntil } from '@/tests/support/phone/clock';
 import { phone } from '@/tests/support/phone/fakePhone';
+import { IS_IOS } from '@/tests/support/phone/platform';
 import {
   dispatchActions,
   launchPlayerStore,
@@ -60,7 +59,7 @@ describe('a recording in progress', () => {
   });
 
   // Android's recorder ignores a call until the call screen backgrounds the app.
-  if (Platform.OS === 'ios') {
+  if (IS_IOS) {
     test('is stopped and saved when a call arrives', async () => {
       await performAction(() => phone.audio.startCall());
 

@@ -2,6 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Recording } from '@/services/recorder';
 import { foregroundLost } from '@/store/device/slice';
+import { createIdMap } from '@/store/idMap';
 import { modeChanged, stepStarted } from '@/store/playback/slice';
 import { dialogueClosed } from '@/store/player/actions';
 
@@ -20,7 +21,12 @@ interface RecordingState {
   recordings: Record<string, Recording>;
 }
 
-const initialState: RecordingState = { status: 'idle', elapsedMs: 0, levels: [], recordings: {} };
+const initialState: RecordingState = {
+  status: 'idle',
+  elapsedMs: 0,
+  levels: [],
+  recordings: createIdMap(),
+};
 
 function stopOrDismiss(state: RecordingState): void {
   state.status = state.status === 'recording' || state.status === 'stopping' ? 'stopping' : 'idle';

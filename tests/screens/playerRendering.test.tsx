@@ -1,9 +1,10 @@
+import times from 'lodash/times';
+
+import * as speakerLineModule from '@/components/player/SpeakerLine';
 import { launchPlayer, pressButton } from '@/tests/support/phone/appDriver';
 import { advanceTime, waitForSound } from '@/tests/support/phone/clock';
 import { TEA_DIALOGUE } from '@/tests/support/phone/dialogues';
 import { phone } from '@/tests/support/phone/fakePhone';
-import times from 'lodash/times';
-import * as speakerLineModule from '@/components/player/SpeakerLine';
 
 // Each row has one SpeakerLine, which renders whenever the row does.
 const renderSpy = jest.spyOn(speakerLineModule, 'SpeakerLine');

@@ -1,7 +1,7 @@
 import type { AudioStatus } from 'expo-audio';
-import { Platform } from 'react-native';
 
-const IS_IOS = Platform.OS === 'ios';
+import { IS_IOS } from './platform';
+
 const UPDATE_INTERVAL_MS = 500;
 
 export interface MediaItem {

@@ -1,10 +1,8 @@
 import type { AudioMode } from 'expo-audio';
-import { Platform } from 'react-native';
 
 import { FakeAudioPlayer, type MediaItem } from './fakeAudioPlayer';
 import { FakeMicrophone } from './fakeMicrophone';
-
-const IS_IOS = Platform.OS === 'ios';
+import { IS_IOS } from './platform';
 
 /** The module-level state of expo-audio, after AudioModule.swift and AudioModule.kt. */
 export class FakeAudioSession {
