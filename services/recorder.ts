@@ -26,7 +26,7 @@ export interface Recording {
   durationMs: number;
 }
 
-export interface RecordingSession {
+interface RecordingSession {
   /** `level` is the input level from 0 to 1. `isRecording` turns false during a call on iOS. */
   getStatus: () => { isRecording: boolean; durationMs: number; level: number };
   /** Also restores the playback audio route. */
