@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { FilterChips } from '@/components/browse/FilterChips';
 import { SearchField } from '@/components/browse/SearchField';
@@ -25,7 +26,11 @@ export function BrowseScreen(): ReactNode {
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const hasCatalogue = useAppSelector(selectHasCatalogue);
   const level = useAppSelector((state) => chosenLevel ?? state.settings.level);
-  const dialogues = useAppSelector((state) => selectFilteredDialogues(state, level, filters));
+  // Each saved position recomputes the list; shallowEqual keeps that from re-rendering it.
+  const dialogues = useAppSelector(
+    (state) => selectFilteredDialogues(state, level, filters),
+    shallowEqual,
+  );
   const updateFilters = (changes: Partial<BrowseFilters>): void =>
     setFilters({ ...filters, ...changes });
 

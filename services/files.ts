@@ -1,9 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import chunk from 'lodash/chunk';
+
+const SIZE_BATCH_LENGTH = 20;
+
+interface DirectorySize {
+  name: string;
+  byteCount: number;
+}
 
 /** Primitive file operations. Every name and path is relative to the downloads directory. */
 export interface FileService {
   getAvailableBytes: () => Promise<number>;
-  listDirectories: () => Promise<{ name: string; byteCount: number }[]>;
+  listDirectories: () => Promise<DirectorySize[]>;
   createDirectory: (name: string) => Promise<void>;
   /** Does nothing when the directory is missing. */
   deleteDirectory: (name: string) => Promise<void>;
@@ -25,10 +33,15 @@ export function createFileService(): FileService {
     getAvailableBytes: async () => Paths.availableDiskSpace,
     async listDirectories() {
       if (!rootDirectory.exists) return [];
-      return rootDirectory
-        .list()
-        .filter((entry) => entry instanceof Directory)
-        .map((directory) => ({ name: directory.name, byteCount: directory.size ?? 0 }));
+      const directories = rootDirectory.list().filter((entry) => entry instanceof Directory);
+      const sizes: DirectorySize[] = [];
+      for (const batch of chunk(directories, SIZE_BATCH_LENGTH)) {
+        // `size` walks a directory synchronously, so the first screen renders between batches.
+        await new Promise((resolve) => setTimeout(resolve));
+        const presentDirectories = batch.filter((directory) => directory.exists);
+        sizes.push(...presentDirectories.map(({ name, size }) => ({ name, byteCount: size ?? 0 })));
+      }
+      return sizes;
     },
     createDirectory: async (name) =>
       new Directory(rootDirectory, name).create({ intermediates: true }),

@@ -14,14 +14,16 @@ export const levelSchema = z.enum(LEVELS);
 
 export const manifestSchema = z.object({ version: versionSchema });
 
-export const dialogueSchema = z.object({
-  id: requiredTextSchema,
-  level: levelSchema,
-  topic: requiredTextSchema,
-  title: requiredTextSchema,
-  sentenceCount: z.int().min(MIN_SENTENCE_COUNT).max(MAX_SENTENCE_COUNT),
-  catalogueVersion: versionSchema,
-});
+export const dialogueSchema = z.compile(
+  z.object({
+    id: requiredTextSchema,
+    level: levelSchema,
+    topic: requiredTextSchema,
+    title: requiredTextSchema,
+    sentenceCount: z.int().min(MIN_SENTENCE_COUNT).max(MAX_SENTENCE_COUNT),
+    catalogueVersion: versionSchema,
+  }),
+);
 
 export const sentenceSchema = z.object({
   id: requiredTextSchema,

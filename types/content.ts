@@ -2,10 +2,13 @@ import { z } from 'zod';
 
 import { expressionNoteSchema, sentenceSchema, type Dialogue } from './catalogue';
 
-export const dialogueContentSchema = z.object({
-  sentences: z.array(sentenceSchema),
-  notes: z.array(expressionNoteSchema),
-});
+// Schemas that validate thousands of records are compiled: Hermes has no JIT compiler.
+export const dialogueContentSchema = z.compile(
+  z.object({
+    sentences: z.array(sentenceSchema),
+    notes: z.array(expressionNoteSchema),
+  }),
+);
 
 /** One dialogue's sentences, in order, and their notes. */
 export type DialogueContent = z.infer<typeof dialogueContentSchema>;

@@ -39,34 +39,40 @@ export const dailyPlanSchema = z.object({
   swappedOutIds: z.array(z.string()),
 });
 
-export const progressSchema = z.object({
-  dialogueId: z.string(),
-  completedAt: timestampSchema.nullable(),
-  lastSentenceIndex: z.int().nonnegative(),
-  lastOpenedAt: timestampSchema,
-});
-
-export const starSchema = z.object({
-  sentenceId: z.string(),
-  dialogueId: z.string(),
-  createdAt: timestampSchema,
-});
-
-export const downloadSchema = z.discriminatedUnion('state', [
-  z.object({ dialogueId: z.string(), state: z.enum(['downloading', 'failed']) }),
+export const progressSchema = z.compile(
   z.object({
     dialogueId: z.string(),
-    state: z.literal('done'),
-    downloadedAt: timestampSchema,
-    bytes: z.number(),
-    /** A random name, so no catalogue string ever becomes part of a path. */
-    directoryName: hexSchema,
-    /** `audioKeys[n]` is stored as `<directoryName>/<n>.mp3`. */
-    audioKeys: z.array(z.string()),
-    /** The latest catalogue version against which `audioKeys` was verified. */
-    catalogueVersion: z.number(),
+    completedAt: timestampSchema.nullable(),
+    lastSentenceIndex: z.int().nonnegative(),
+    lastOpenedAt: timestampSchema,
   }),
-]);
+);
+
+export const starSchema = z.compile(
+  z.object({
+    sentenceId: z.string(),
+    dialogueId: z.string(),
+    createdAt: timestampSchema,
+  }),
+);
+
+export const downloadSchema = z.compile(
+  z.discriminatedUnion('state', [
+    z.object({ dialogueId: z.string(), state: z.enum(['downloading', 'failed']) }),
+    z.object({
+      dialogueId: z.string(),
+      state: z.literal('done'),
+      downloadedAt: timestampSchema,
+      bytes: z.number(),
+      /** A random name, so no catalogue string ever becomes part of a path. */
+      directoryName: hexSchema,
+      /** `audioKeys[n]` is stored as `<directoryName>/<n>.mp3`. */
+      audioKeys: z.array(z.string()),
+      /** The latest catalogue version against which `audioKeys` was verified. */
+      catalogueVersion: z.number(),
+    }),
+  ]),
+);
 
 export const catalogueMetaSchema = z.object({
   version: z.int(),

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,12 +34,44 @@ function VisibilityToggle({ field }: { field: keyof TextVisibility }): ReactNode
   );
 }
 
+function PracticeOptionsButton(): ReactNode {
+  const { t } = useTranslation();
+  const optionsSheet = useSheet();
+  return (
+    <>
+      <IconButton
+        label={t('practice.options')}
+        icon="options-outline"
+        iconSize={24}
+        onPress={optionsSheet.open}
+      />
+      <PracticeOptionsSheet {...optionsSheet.props} />
+    </>
+  );
+}
+
+/** Memoized, because the header re-renders for every sentence. */
+const HeaderControls = memo(function HeaderControls({
+  dialogueId,
+}: {
+  dialogueId: string;
+}): ReactNode {
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <SplitRow style={styles.controls}>
+      <Row gap="sm">
+        <VisibilityToggle field="english" />
+        <VisibilityToggle field="translation" />
+      </Row>
+      <DownloadChip dialogueIds={[dialogueId]} />
+    </SplitRow>
+  );
+});
+
 export function PlayerHeader(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatTopic } = useFormatters();
-  const optionsSheet = useSheet();
-  const isKeyboardVisible = useIsKeyboardVisible();
   const dialogue = useAppSelector((state) => state.player.dialogue);
   const sentenceNumber = useAppSelector((state) =>
     state.player.status === 'ready' ? state.playback.currentIndex + 1 : 0,
@@ -55,24 +87,10 @@ export function PlayerHeader(): ReactNode {
         title={dialogue.title}
         subtitle={compact([dialogue.level, formatTopic(dialogue.topic), position]).join(' · ')}
       >
-        <IconButton
-          label={t('practice.options')}
-          icon="options-outline"
-          iconSize={24}
-          onPress={optionsSheet.open}
-        />
+        <PracticeOptionsButton />
       </BackHeader>
-      {!isKeyboardVisible && (
-        <SplitRow style={styles.controls}>
-          <Row gap="sm">
-            <VisibilityToggle field="english" />
-            <VisibilityToggle field="translation" />
-          </Row>
-          <DownloadChip dialogueIds={[dialogue.id]} />
-        </SplitRow>
-      )}
+      <HeaderControls dialogueId={dialogue.id} />
       <ProgressBar fraction={sentenceNumber / dialogue.sentenceCount} height={3} />
-      <PracticeOptionsSheet {...optionsSheet.props} />
     </View>
   );
 }

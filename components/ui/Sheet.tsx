@@ -37,6 +37,7 @@ function Backdrop(backdropProps: BottomSheetBackdropProps): ReactNode {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      accessibilityHint={null}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
     />
