@@ -5,6 +5,7 @@ import type { Services } from '@/services';
 
 import { registerCatalogueListeners } from './catalogue/listeners';
 import { registerDailyPlanListeners } from './dailyPlan/listeners';
+import { MAX_RENDER_DELAY_MS } from './deferRender';
 import { registerDownloadListeners } from './downloads/listeners';
 import { registerPersistenceListeners } from './persistence/listeners';
 import { registerPlaybackListeners } from './playback/listeners';
@@ -46,5 +47,7 @@ export function createStore(services: Services): AppStore {
         immutableCheck: false,
         serializableCheck: false,
       }).prepend(middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: MAX_RENDER_DELAY_MS } }),
   });
 }

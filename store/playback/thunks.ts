@@ -1,4 +1,5 @@
 import { getFirstStep, getNextStep, type PlaybackScope } from '@/domain/playbackSteps';
+import { deferRender } from '@/store/deferRender';
 import { refreshConnectivity } from '@/store/device/thunks';
 import { selectIsAudioAvailable } from '@/store/downloads/selectors';
 import type { AppThunk } from '@/store/types';
@@ -26,7 +27,7 @@ export function advancePlayback(): AppThunk {
   return (dispatch, getState) => {
     const { step, scope } = getState().playback;
     const nextStep = step && getNextStep(selectPlaybackRules(getState()), step);
-    dispatch(nextStep ? stepStarted({ step: nextStep, scope }) : playbackFinished());
+    dispatch(nextStep ? deferRender(stepStarted({ step: nextStep, scope })) : playbackFinished());
   };
 }
 

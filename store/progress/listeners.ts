@@ -1,3 +1,4 @@
+import { deferRender } from '@/store/deferRender';
 import { matchChange } from '@/store/matchChange';
 import { selectCurrentSentence } from '@/store/playback/selectors';
 import type { StartListening } from '@/store/types';
@@ -11,13 +12,12 @@ export function registerProgressListeners(startListening: StartListening): void 
     effect: (_action, { dispatch, getState }) => {
       const sentence = selectCurrentSentence(getState());
       if (!sentence || getState().playback.owner !== 'player') return;
-      dispatch(
-        positionSaved({
-          dialogueId: sentence.dialogueId,
-          lastSentenceIndex: sentence.index,
-          lastOpenedAt: new Date().toISOString(),
-        }),
-      );
+      const position = {
+        dialogueId: sentence.dialogueId,
+        lastSentenceIndex: sentence.index,
+        lastOpenedAt: new Date().toISOString(),
+      };
+      dispatch(deferRender(positionSaved(position)));
     },
   });
 }
