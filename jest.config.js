@@ -1,3 +1,6 @@
+// The zone that the fake phone reports.
+process.env.TZ = 'Asia/Seoul';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

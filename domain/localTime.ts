@@ -16,8 +16,8 @@ const getFormatter = memoize(
 );
 
 /**
- * Returns the wall-clock time of `instant` in `timeZone`. `Date`'s local fields serve only for an
- * unknown zone: Hermes caches the UTC offset, and React Native never resets it after a zone change.
+ * Returns the wall-clock time of `instant` in `timeZone`, or else in the zone at launch. `Date`
+ * cannot follow a zone change: Hermes caches the UTC offset, and React Native never resets it.
  */
 export function getLocalTime(instant: Date, timeZone: string | undefined): Moment {
   if (timeZone === undefined) return moment(instant).locale('en');

@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
 
 import { phone } from '@/tests/support/phone/fakePhone';
@@ -35,6 +36,12 @@ test.each([
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
-test("the time zone is the phone's", () => {
-  expect(deviceService.getTimeZone()).toBe('Asia/Seoul');
+test('no time zone is reported while it is the one at launch', () => {
+  expect(deviceService.getChangedTimeZone()).toBeUndefined();
+});
+
+test('a time zone that changed after launch is reported', () => {
+  jest.mocked(getCalendars).mockReturnValueOnce([{ timeZone: 'America/New_York' }]);
+
+  expect(deviceService.getChangedTimeZone()).toBe('America/New_York');
 });

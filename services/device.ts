@@ -7,7 +7,8 @@ type Unsubscribe = () => void;
 /** The phone's own state and settings. None of these calls sends a request. */
 export interface DeviceService {
   openAppSettings: () => Promise<void>;
-  getTimeZone: () => string | undefined;
+  /** The time zone if it differs from the one at launch. Otherwise `Date` is right, and faster. */
+  getChangedTimeZone: () => string | undefined;
   checkIsOnline: () => Promise<boolean>;
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
   subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
@@ -18,10 +19,19 @@ function isOnline(state: NetworkState): boolean {
   return state.isConnected !== false;
 }
 
+function readTimeZone(): string | undefined {
+  return getCalendars()[0].timeZone ?? undefined;
+}
+
+const launchTimeZone = readTimeZone();
+
 export const deviceService: DeviceService = {
   openAppSettings: () => Linking.openSettings(),
 
-  getTimeZone: () => getCalendars()[0].timeZone ?? undefined,
+  getChangedTimeZone() {
+    const timeZone = readTimeZone();
+    return timeZone === launchTimeZone ? undefined : timeZone;
+  },
 
   checkIsOnline: () => getNetworkStateAsync().then(isOnline, () => true),
 

@@ -3,7 +3,8 @@ import type { DeviceService } from '@/services/device';
 type Listener = (value: boolean) => void;
 
 export class FakeDevice implements DeviceService {
-  timeZone = 'Asia/Seoul';
+  /** A fixed zone keeps tests independent of the computer's; undefined selects the computer's. */
+  timeZone: string | undefined = 'Asia/Seoul';
   isOnline = true;
   hasOpenedAppSettings = false;
   private readonly connectivityListeners = new Set<Listener>();
@@ -13,7 +14,7 @@ export class FakeDevice implements DeviceService {
     this.hasOpenedAppSettings = true;
   }
 
-  getTimeZone(): string {
+  getChangedTimeZone(): string | undefined {
     return this.timeZone;
   }
 

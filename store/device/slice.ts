@@ -3,9 +3,10 @@ import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit'
 import type { DayPeriod } from '@/domain/localTime';
 
 interface Clock {
-  /** YYYY-MM-DD in `timeZone`; null until launch reads the clock. */
+  /** YYYY-MM-DD; null until launch reads the clock. */
   localDate: string | null;
   dayPeriod: DayPeriod;
+  /** Undefined while the phone is in the zone that it launched in. */
   timeZone: string | undefined;
 }
 

@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 
 export function refreshClock(): AppThunk {
   return (dispatch, _getState, { device }) => {
-    const timeZone = device.getTimeZone();
+    const timeZone = device.getChangedTimeZone();
     const localTime = getLocalTime(new Date(), timeZone);
     dispatch(
       clockRead({

@@ -37,7 +37,7 @@ export const expoModules = {
     deactivateKeepAwake: async (tag: string) => phone.keepAwakeTags.delete(tag),
   },
   localization: {
-    getCalendars: () => [{ timeZone: 'Asia/Seoul' }],
+    getCalendars: jest.fn(() => [{ timeZone: 'Asia/Seoul' }]),
     useLocales: () => phone.languageCodes.map((languageCode) => ({ languageCode })),
   },
   network: {
