@@ -9,7 +9,19 @@ test.each([
   ['centres a row that nearly fills the viewport', 2000, 500, 1950],
   ['aligns a row taller than the viewport at its bottom', 2000, 800, 2200],
 ])('%s', (_behaviour, rowTop, rowHeight, expectedOffset) => {
-  expect(getScrollTarget({ rowTop, rowHeight, scrollOffset: 500, viewportHeight: 600 })).toBe(
-    expectedOffset,
-  );
+  expect(
+    getScrollTarget({
+      rowTop,
+      rowHeight,
+      scrollOffset: 500,
+      viewportHeight: 600,
+      preferredEdge: 'bottom',
+    }),
+  ).toBe(expectedOffset);
+});
+
+test('aligns a row taller than the viewport at its top when that edge is preferred', () => {
+  const geometry = { rowTop: 1000, rowHeight: 700, scrollOffset: 0, viewportHeight: 600 };
+
+  expect(getScrollTarget({ ...geometry, preferredEdge: 'top' })).toBe(1000);
 });

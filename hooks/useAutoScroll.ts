@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { TextInput, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getScrollTarget } from '@/domain/scrollTarget';
+import { getScrollTarget, type RowEdge } from '@/domain/scrollTarget';
 
 import { useDragTracking } from './useDragTracking';
 
@@ -38,7 +38,11 @@ function measureCurrentRow({ rowHeights, currentIndex }: ListLayout): {
 }
 
 /** Keeps the row at `currentIndex` in view, except while the learner is scrolling. */
-export function useAutoScroll(currentIndex: number, listPadding: number): AutoScroll {
+export function useAutoScroll(
+  currentIndex: number,
+  listPadding: number,
+  preferredEdge: RowEdge,
+): AutoScroll {
   const isAnimated = !useReducedMotion();
   const { dragProps, checkIsDragging } = useDragTracking();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
@@ -61,12 +65,17 @@ export function useAutoScroll(currentIndex: number, listPadding: number): AutoSc
       // The dictation field must clear the keyboard even right after a drag.
       const isSuspended = checkIsDragging() && !TextInput.State.currentlyFocusedInput();
       if (!rowHeight || !layout.viewportHeight || isSuspended) return;
-      const y = getScrollTarget({ ...layout, rowTop, rowHeight: rowHeight + 2 * listPadding });
+      const y = getScrollTarget({
+        ...layout,
+        preferredEdge,
+        rowTop,
+        rowHeight: rowHeight + 2 * listPadding,
+      });
       if (y !== null)
         scrollViewRef.current?.scrollTo({ y, animated: layout.hasPositioned && isAnimated });
       layout.hasPositioned = true;
     }, LAYOUT_DEBOUNCE_MS);
-  }, [checkIsDragging, isAnimated, listPadding]);
+  }, [checkIsDragging, isAnimated, listPadding, preferredEdge]);
 
   useEffect(() => {
     Object.assign(layoutRef.current, { currentIndex, isFollowing: true });

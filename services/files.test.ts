@@ -33,6 +33,7 @@ test('a downloaded file can be read back', async () => {
 });
 
 test('lists each directory with its size, and no loose file', async () => {
+  jest.useRealTimers();
   await downloadClip();
   new File(Paths.document, 'downloads', 'loose.txt').create();
 

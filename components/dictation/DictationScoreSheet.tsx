@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
+import { SentencePair } from '@/components/shared/SentencePair';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonPair } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -40,12 +41,7 @@ function MissedSentences({ sentences }: { sentences: Sentence[] }): ReactNode {
       <Column gap="sm">
         {sentences.map((sentence) => (
           <Card key={sentence.id} fill="background" padding="md">
-            <AppText variant="bodyStrong" accessibilityLanguage="en">
-              {sentence.english}
-            </AppText>
-            <AppText variant="translation" color="textMuted" accessibilityLanguage="ko">
-              {sentence.korean}
-            </AppText>
+            <SentencePair sentence={sentence} />
           </Card>
         ))}
       </Column>

@@ -37,8 +37,10 @@ export function LevelCard({ level, isChecked, onPress }: LevelCardProps): ReactN
           </AppText>
         </View>
         <Column isFlexible>
-          <AppText variant="cardTitle">{t(`levels.${level}.name`)}</AppText>
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="cardTitle" isScaleLimited>
+            {t(`levels.${level}.name`)}
+          </AppText>
+          <AppText variant="caption" color="textMuted" isScaleLimited>
             {t(`levels.${level}.description`)}
           </AppText>
         </Column>

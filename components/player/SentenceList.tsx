@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useAutoScroll } from '@/hooks/useAutoScroll';
+import { selectIsPanelInUse } from '@/store/player/selectors';
 import type { Sentence } from '@/types/catalogue';
 
 import { CompletionFooter } from './CompletionFooter';
@@ -19,9 +20,11 @@ export function SentenceList({ dialogueId }: { dialogueId: string }): ReactNode 
     ({ playback }) =>
       playback.hasReachedEnd && playback.scope === 'dialogue' && playback.mode !== 'dictation',
   );
+  const isPanelInUse = useAppSelector(selectIsPanelInUse);
   const { scrollViewProps, reportRowHeight, scrollToEnd } = useAutoScroll(
     currentIndex,
     LIST_PADDING,
+    isPanelInUse ? 'bottom' : 'top',
   );
   // The sentence stays set while the sheet slides out.
   const [lookup, setLookup] = useState<{ sentence: Sentence; isOpen: boolean }>();

@@ -18,7 +18,7 @@ export function ScreenTitle({ title, overline, subtitle, children }: ScreenTitle
     <Row gap="sm">
       <Column isFlexible style={styles.labels}>
         {overline && (
-          <AppText variant="captionStrong" color="textMuted">
+          <AppText variant="captionStrong" color="textMuted" isScaleLimited>
             {overline}
           </AppText>
         )}
@@ -26,7 +26,7 @@ export function ScreenTitle({ title, overline, subtitle, children }: ScreenTitle
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="captionStrong" color="textMuted">
+          <AppText variant="captionStrong" color="textMuted" isScaleLimited>
             {subtitle}
           </AppText>
         )}

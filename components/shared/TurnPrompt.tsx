@@ -24,7 +24,7 @@ export function TurnPrompt(): ReactNode {
         color="onAccent"
       />
       <Column isFlexible gap="xs">
-        <AppText variant="label" color="accentText">
+        <AppText variant="label" color="accentText" isScaleLimited>
           {t(isRolePlay ? 'practice.yourLine' : 'practice.yourTurn')}
         </AppText>
         <StepProgressBar color="accent" />

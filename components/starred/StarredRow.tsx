@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SentencePair } from '@/components/shared/SentencePair';
 import { TurnPrompt } from '@/components/shared/TurnPrompt';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -51,12 +52,7 @@ export function StarredRow({ sentence }: { sentence: Sentence }): ReactNode {
           style={styles.texts}
           onPress={() => openPlayer(sentence.dialogueId, sentence.index)}
         >
-          <AppText variant="bodyStrong" accessibilityLanguage="en">
-            {sentence.english}
-          </AppText>
-          <AppText variant="translation" color="textMuted" accessibilityLanguage="ko">
-            {sentence.korean}
-          </AppText>
+          <SentencePair sentence={sentence} />
           {status === 'unavailable' && (
             <AppText variant="captionStrong" color="accentText">
               {t('starred.unavailableOffline')}

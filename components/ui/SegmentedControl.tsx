@@ -1,11 +1,21 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import {
+  MAX_CONTROL_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SHADOWS,
+  SPACING,
+} from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+
+/** The longest labels just fit this width at the default text size. */
+const NARROWEST_SCREEN_WIDTH = 320;
 
 interface SegmentedControlProps<Value> {
   options: readonly Value[];
@@ -21,6 +31,11 @@ export function SegmentedControl<Value extends string>({
   getLabel = String,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  const maxFontScale = clamp(
+    useWindowDimensions().width / NARROWEST_SCREEN_WIDTH,
+    1,
+    MAX_CONTROL_FONT_SCALE,
+  );
   const selectedStyle = { backgroundColor: colors.selectedSegment, boxShadow: SHADOWS.raised };
   return (
     <View role="radiogroup" style={[styles.track, { backgroundColor: colors.controlFill }]}>
@@ -36,10 +51,8 @@ export function SegmentedControl<Value extends string>({
             <AppText
               variant="label"
               color={option === value ? 'text' : 'textMuted'}
-              isScaleLimited
               numberOfLines={1}
-              adjustsFontSizeToFit
-              style={styles.label}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {getLabel(option)}
             </AppText>
@@ -60,8 +73,6 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     padding: SEGMENT_INSET,
   },
-  // On iOS, a fixed line height can make adjustsFontSizeToFit shrink the text to its minimum.
-  label: { lineHeight: undefined },
   segment: {
     flex: 1,
     alignItems: 'center',

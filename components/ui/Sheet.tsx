@@ -74,7 +74,7 @@ export function Sheet({ isOpen, onClose, title, header, children }: SheetProps):
       onRequestClose={onClose}
       onShow={() => AccessibilityInfo.announceForAccessibility(title)}
     >
-      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onClose}>
+      <GestureHandlerRootView collapsable={false} tabIndex={-1} onAccessibilityEscape={onClose}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}

@@ -4,7 +4,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Column, Row, SplitRow } from './Layout';
+import { Column, Row } from './Layout';
 
 interface StepperRowProps {
   label: string;
@@ -23,11 +23,13 @@ export function StepperRow({ label, hint, value, range, onChange }: StepperRowPr
   }
 
   return (
-    <SplitRow>
-      <Column style={styles.labels}>
-        <AppText variant={hint ? 'bodyStrong' : 'body'}>{label}</AppText>
+    <Row>
+      <Column isFlexible>
+        <AppText variant={hint ? 'bodyStrong' : 'body'} isScaleLimited>
+          {label}
+        </AppText>
         {hint && (
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" isScaleLimited>
             {hint}
           </AppText>
         )}
@@ -57,11 +59,10 @@ export function StepperRow({ label, hint, value, range, onChange }: StepperRowPr
           onPress={() => changeValue(value + 1)}
         />
       </Row>
-    </SplitRow>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { flexShrink: 1 },
   value: { minWidth: 28 },
 });

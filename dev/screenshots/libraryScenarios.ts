@@ -32,7 +32,7 @@ export const LIBRARY_SCENARIOS: Record<string, Scenario> = {
     await app.closeSheet();
     await app.pressButton(strings.about.title);
     await capture('about');
-    await page.getByRole('button', { name: 'pretendard' }).click();
+    await page.getByRole('button', { name: /MIT$/ }).first().click();
     await capture('about-licence');
   },
 

@@ -105,8 +105,13 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
   },
 
   'slow shard': async (app, capture) => {
-    await injectStorageFault(app.page, { method: 'get', keyPart: ':sentences:', kind: 'hang' });
     await app.launchIntoSampleDialogue();
+    await app.toggleStar(0);
+    await app.pressButton(app.strings.common.back);
+    await injectStorageFault(app.page, { method: 'get', keyPart: ':sentences:', kind: 'hang' });
+    await app.openTab('Starred');
+    await capture('starred-loading');
+    await app.openDialogue(SAMPLE_TITLE);
     await capture('player-loading');
   },
 
@@ -116,8 +121,10 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
     await app.pressButton(app.strings.common.back);
     await injectStorageFault(app.page, { method: 'get', keyPart: ':sentences:', kind: 'error' });
     await app.openTab('Starred');
+    await app.page.getByText(app.strings.starred.loadFailed).waitFor();
     await capture('starred-failed');
     await app.openDialogue(SAMPLE_TITLE);
+    await app.page.getByText(app.strings.player.loadFailedTitle).waitFor();
     await capture('player-load-failed');
   },
 };

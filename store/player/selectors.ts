@@ -39,3 +39,12 @@ export function selectIsTranslationVisible(state: RootState, sentence: Sentence)
     state.player.visibility.translation || isRolePlayCue || selectIsAnswerShown(state, sentence)
   );
 }
+
+/** True when the panel below the current sentence needs the learner more than its text does. */
+export function selectIsPanelInUse(state: RootState): boolean {
+  const { playback, recording } = state;
+  const sentence = playback.sentences[playback.currentIndex];
+  if (!sentence) return false;
+  if (playback.mode === 'dictation') return !selectIsAnswerShown(state, sentence);
+  return recording.status !== 'idle' || sentence.id in recording.recordings;
+}

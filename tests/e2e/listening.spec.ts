@@ -83,3 +83,15 @@ test('a tap on the backdrop closes the lookup sheet', async ({ app, page }) => {
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('a lookup sheet taller than the screen keeps its Close button in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+
+  await app.getButton('Look up sentence').nth(3).click();
+  await expect(page.getByText('Expressions')).toBeInViewport();
+
+  await expect(app.getButton('Close')).toBeInViewport({ ratio: 1 });
+});
