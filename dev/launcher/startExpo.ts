@@ -12,6 +12,9 @@ const STOP_TIMEOUT_MS = 5_000;
 // environment overrides these, so `EXPO_OFFLINE=0 npm run dev` uses an Expo account.
 const DEFAULT_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+// Expo's dev server calls Promise.withResolvers on every reload, and Node 20 lacks it.
+const NODE_ARGUMENTS = ['--require', require.resolve('core-js/modules/es.promise.with-resolvers')];
+
 export interface ExpoProcess {
   /** Resolves when the process exits normally, and rejects when it fails. */
   exited: Promise<void>;
@@ -19,11 +22,15 @@ export interface ExpoProcess {
 }
 
 export function startExpo({ name, args, environment, inheritsTerminal }: ExpoCommand): ExpoProcess {
-  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd: PROJECT_DIRECTORY,
-    env: { ...DEFAULT_ENVIRONMENT, ...process.env, ...environment },
-    stdio: inheritsTerminal ? 'inherit' : ['ignore', 'pipe', 'pipe'],
-  });
+  const child = spawn(
+    process.execPath,
+    [...NODE_ARGUMENTS, require.resolve('expo/bin/cli'), ...args],
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...DEFAULT_ENVIRONMENT, ...process.env, ...environment },
+      stdio: inheritsTerminal ? 'inherit' : ['ignore', 'pipe', 'pipe'],
+    },
+  );
   for (const input of [child.stdout, child.stderr]) {
     if (!input) continue;
     createInterface({ input }).on('line', (line) => {
