@@ -15,6 +15,8 @@ interface CatalogueState {
   index: CatalogueIndex | null;
   /** A shard could not be read, so the next sync fetches even an unchanged version. */
   isDamaged: boolean;
+  /** Limits refetches to one a launch, so that storage that always fails cannot cause a loop. */
+  wasRefetched: boolean;
   syncProgress: SyncProgress | null;
   syncFailure: SyncFailure | null;
 }
@@ -22,6 +24,7 @@ interface CatalogueState {
 const initialState: CatalogueState = {
   index: null,
   isDamaged: false,
+  wasRefetched: false,
   syncProgress: null,
   syncFailure: null,
 };
@@ -31,12 +34,13 @@ export const catalogueSlice = createSlice({
   initialState,
   reducers: {
     // A shallow freeze stops Immer from traversing every summary to freeze it.
-    catalogueLoaded: (_state, { payload: index }: PayloadAction<CatalogueIndex>) => ({
+    catalogueLoaded: (state, { payload: index }: PayloadAction<CatalogueIndex>) => ({
       ...initialState,
       index: freeze(index),
+      wasRefetched: state.isDamaged,
     }),
     cacheDamageDetected(state) {
-      state.isDamaged = true;
+      state.isDamaged = !state.wasRefetched;
     },
     syncStarted(state) {
       state.syncFailure = null;

@@ -66,3 +66,13 @@ describe.each(['catalogueMeta', INDEX_KEY])('after a transient read failure of %
     expect(await app.readStoredValues()).toEqual(expectedValues);
   });
 });
+
+test('a shard that is unreadable even after the refetch causes no second refetch', async () => {
+  await app.storage.multiRemove([SHARD_KEY]);
+  app.failReads('catalogue:1:r2:sentences:0');
+  await app.runActions(openDialogue('d-2'));
+
+  await app.runActions(openDialogue('d-2'));
+
+  expect(app.api.fetchCatalogue).toHaveBeenCalledTimes(1);
+});
