@@ -79,6 +79,7 @@ export const en = {
     continueStudy: 'Continue Study',
     continuePosition: 'sentence {{number}} of {{total}}',
     picksTitle: "Today's conversations",
+    offline: "You're offline. Only downloads can play.",
     selectNew: 'Select New',
     noCandidate: 'No other conversation available.',
     allDoneTitle: 'All done for today',

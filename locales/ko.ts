@@ -82,6 +82,7 @@ export const ko: Translations = {
     continueStudy: '이어서 학습',
     continuePosition: '{{total}}문장 중 {{number}}번째',
     picksTitle: '오늘의 대화',
+    offline: '오프라인에서는 다운로드한 대화만 들을 수 있어요.',
     selectNew: '다른 대화',
     noCandidate: '바꿀 수 있는 대화가 없어요.',
     allDoneTitle: '오늘 학습을 모두 마쳤어요',

@@ -12,6 +12,7 @@ import { selectPlayingStepKind, selectShadowRepetition } from '@/store/playback/
 import { selectIsLearnerLine, type SentenceHighlight } from '@/store/player/selectors';
 import type { Sentence } from '@/types/catalogue';
 
+import { ClipIndicator } from './ClipIndicator';
 import { SpeakerAvatar } from './SpeakerAvatar';
 
 /** Returns what the practice mode adds after the speaker's name, if anything. */
@@ -48,7 +49,7 @@ export function SpeakerLine({ sentence, highlight }: SpeakerLineProps): ReactNod
     (state) => selectShownGrade(state, sentence.index)?.isCorrect,
   );
   const highlightColor = highlight === 'speak' ? 'accentText' : 'primary';
-  const isAudible = useAppSelector(
+  const isPlayingClip = useAppSelector(
     (state) => isCurrent && selectPlayingStepKind(state) === 'sentence',
   );
   return (
@@ -67,7 +68,7 @@ export function SpeakerLine({ sentence, highlight }: SpeakerLineProps): ReactNod
         </AppText>
       )}
       {isAnswerCorrect && <Icon name="checkmark-circle" size={16} color="success" />}
-      {isAudible && <Icon name="volume-high" size={16} color="primary" />}
+      {isPlayingClip && <ClipIndicator />}
     </Row>
   );
 }

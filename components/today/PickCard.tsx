@@ -66,7 +66,7 @@ export function PickCard({ pick }: { pick: TodayPick }): ReactNode {
         <CompletedMark dialogueId={dialogue.id} />
       </AppPressable>
       <SplitRow style={styles.footer}>
-        <Row gap="sm" style={styles.details}>
+        <Row style={styles.details}>
           <View style={[styles.levelBadge, { backgroundColor: colors.primaryTint }]}>
             <AppText variant="captionStrong" color="primary" isScaleLimited>
               {dialogue.level}
@@ -92,8 +92,8 @@ const styles = StyleSheet.create({
     padding: CARD_PADDING,
     paddingBottom: 2,
   },
-  footer: { paddingHorizontal: CARD_PADDING, paddingBottom: 6 },
-  details: { flexGrow: 1, flexBasis: 124, paddingVertical: SPACING.xs },
+  footer: { columnGap: 2, paddingHorizontal: CARD_PADDING, paddingBottom: 6 },
+  details: { gap: 6, flexGrow: 1, flexBasis: 124, paddingVertical: SPACING.xs },
   detailsText: { flex: 1 },
   levelBadge: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: 6 },
   readable: { opacity: 1 },

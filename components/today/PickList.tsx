@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectNextPick, selectTodayPicks } from '@/store/dailyPlan/selectors';
 
+import { OfflineBanner } from './OfflineBanner';
 import { PickCard } from './PickCard';
 
 export function PickList(): ReactNode {
@@ -20,6 +21,7 @@ export function PickList(): ReactNode {
   const picks = useAppSelector(selectTodayPicks);
   const isAllDone = useAppSelector((state) => selectNextPick(state) === undefined);
   const level = useAppSelector((state) => state.settings.level);
+  const dialogueIds = picks.map((pick) => pick.dialogue.id);
   const browseAction = { actionLabel: t('browse.open'), onAction: () => openTab('Browse') };
 
   if (picks.length === 0) {
@@ -39,8 +41,9 @@ export function PickList(): ReactNode {
         <AppText variant="section" role="heading" isScaleLimited style={styles.title}>
           {t('today.picksTitle')}
         </AppText>
-        <DownloadChip dialogueIds={picks.map((pick) => pick.dialogue.id)} />
+        <DownloadChip dialogueIds={dialogueIds} />
       </Row>
+      <OfflineBanner dialogueIds={dialogueIds} />
       {picks.map((pick) => (
         <PickCard key={pick.slot} pick={pick} />
       ))}

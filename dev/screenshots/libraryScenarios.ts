@@ -58,6 +58,11 @@ export const LIBRARY_SCENARIOS: Record<string, Scenario> = {
     await app.pressButton(strings.starred.playAll);
     await page.getByText(strings.practice.yourTurn).waitFor();
     await capture('starred-offline-turn');
+    await app.getButton(strings.starred.unstar).first().click();
+    await capture('starred-undo');
+    await app.pressButton(strings.notices.undo);
+    await app.openTab('Today');
+    await capture('today-offline-picks');
 
     await app.openTab('Settings');
     await capture('settings');

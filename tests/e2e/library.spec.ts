@@ -58,3 +58,16 @@ test('Browse keeps its scroll position after a visit to the Player', async ({ ap
 
   await expect(row).toBeInViewport();
 });
+
+test('offline, Today leads to the downloaded dialogues', async ({ app, page }) => {
+  await app.launchIntoSampleDialogue();
+  await app.pressButton('Download');
+  await expect(app.getButton('Downloaded')).toBeVisible();
+  await app.pressButton('Back');
+  await app.setOnline(false);
+  await app.openTab('Today');
+
+  await app.pressButton('Downloads');
+
+  await expect(page.getByRole('button', { name: `Remove ${SAMPLE_TITLE}` })).toBeVisible();
+});

@@ -95,3 +95,11 @@ test('a lookup sheet taller than the screen keeps its Close button in view', asy
 
   await expect(app.getButton('Close')).toBeInViewport({ ratio: 1 });
 });
+
+test('a clip that loads slowly shows a spinner in its row', async ({ app, server }) => {
+  server.setFaults([{ pathPrefix: '/media', kind: 'delay', delayMs: 5000 }]);
+
+  await app.pressSentence(1);
+
+  await expect(app.getSentenceRow(1).getByLabel('Loading')).toBeVisible();
+});
