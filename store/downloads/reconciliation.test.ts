@@ -6,7 +6,7 @@ import { applyUpdate, launchTestApp } from '@/tests/support/store/launchTestApp'
 
 import { reconcileDownloadFiles } from './reconciliation';
 import { selectDownloadState } from './selectors';
-import { downloadDialogues } from './thunks';
+import { downloadDialogues, removeDownloads } from './thunks';
 
 const CHANGED_AUDIO_UPDATE = buildCatalogue({
   version: 2,
@@ -58,6 +58,18 @@ describe('launch', () => {
     await app.runActions(reconcileDownloadFiles());
 
     expect(app.files.directories.size).toBe(1);
+  });
+
+  test('keeps a download that replaced another while the directories were listed', async () => {
+    const app = await launchWithDownload();
+    jest.spyOn(app.files, 'listDirectories').mockImplementationOnce(async () => {
+      await app.runActions(removeDownloads(['d-1']), downloadDialogues(['d-1']));
+      return [];
+    });
+
+    await app.runActions(reconcileDownloadFiles());
+
+    expect(selectDownloadState(app.state, 'd-1')).toBe('done');
   });
 });
 

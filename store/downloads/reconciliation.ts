@@ -1,3 +1,5 @@
+import intersection from 'lodash/intersection';
+
 import { selectDialoguesById } from '@/store/catalogue/selectors';
 import { loadDialogueContents } from '@/store/catalogue/thunks';
 import type { AppThunk } from '@/store/types';
@@ -14,7 +16,9 @@ export function reconcileDownloadFiles(): AppThunk<Promise<void>> {
     const downloads = selectCompletedDownloads(getState());
     const directories = await files.listDirectories();
     const byteCounts = new Map(directories.map(({ name, byteCount }) => [name, byteCount]));
-    const incompleteDownloads = downloads.filter(
+    // A download that completed or was replaced during the listing is not described by it.
+    const listedDownloads = intersection(downloads, selectCompletedDownloads(getState()));
+    const incompleteDownloads = listedDownloads.filter(
       ({ directoryName, bytes }) => (byteCounts.get(directoryName) ?? 0) < bytes,
     );
     await dispatch(removeDownloads(incompleteDownloads.map((download) => download.dialogueId)));
