@@ -1,6 +1,7 @@
 import { selectCurrentSentence } from '@/store/playback/selectors';
 import { togglePlayback } from '@/store/playback/thunks';
 import { closeDialogue, openDialogue, switchMode } from '@/store/player/thunks';
+import { performAction } from '@/tests/support/phone/clock';
 import { TEA_DIALOGUE } from '@/tests/support/phone/dialogues';
 import { phone } from '@/tests/support/phone/fakePhone';
 import {
@@ -102,6 +103,14 @@ describe('after a wrong, a correct and a revealed answer', () => {
     await dispatchActions(advanceDictation());
 
     expect(getPlayback().currentIndex).toBe(2);
+  });
+
+  test('offline, Redo missed still moves to the first missed sentence', async () => {
+    await performAction(() => phone.setOnline(false));
+
+    await dispatchActions(redoMissedSentences());
+
+    expect(getPlayback().currentIndex).toBe(0);
   });
 
   test('a correct answer in the redo round raises the score', async () => {

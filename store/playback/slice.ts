@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PlaybackScope, PlaybackStep } from '@/domain/playbackSteps';
 import { connectionRestored } from '@/store/device/slice';
+import { redoStarted } from '@/store/dictation/slice';
 import { createIdMap } from '@/store/idMap';
 import { starRemoved } from '@/store/stars/slice';
 import type { Sentence } from '@/types/catalogue';
@@ -132,6 +133,10 @@ export const playbackSlice = createSlice({
     builder
       .addCase(connectionRestored, (state) => {
         if (state.status === 'failed') state.status = 'idle';
+      })
+      .addCase(redoStarted, (state, { payload: sentenceIndices }) => {
+        clearStep(state);
+        state.currentIndex = sentenceIndices[0] ?? state.currentIndex;
       })
       .addCase(starRemoved, (state, { payload: sentenceId }) => {
         if (state.owner !== 'starred') return;
