@@ -70,7 +70,8 @@ export function selectIsPlayAllActive(state: RootState): boolean {
 export function selectStarredRowStatus(state: RootState, sentence: Sentence): StarredRowStatus {
   const { owner, status, step } = state.playback;
   const isCurrent = owner === 'starred' && selectCurrentSentence(state)?.id === sentence.id;
-  if (isCurrent && step) return step.kind === 'turn' ? 'turn' : 'playing';
+  const isActive = isCurrent && (status === 'playing' || selectIsPlayAllActive(state));
+  if (isActive && step) return step.kind === 'turn' ? 'turn' : 'playing';
   if (!selectIsAudioAvailable(state, sentence)) return 'unavailable';
   return isCurrent && status === 'failed' ? 'failed' : 'idle';
 }

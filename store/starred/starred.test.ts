@@ -72,6 +72,15 @@ describe('playback', () => {
     expect(app.playToEnd()).toEqual(['d-1/0.mp3']);
   });
 
+  test('a row that was interrupted offers Play again', async () => {
+    const app = await launchWithStars();
+    await app.runActions(loadStarredSentences(), playStarred('Starred', 'd-1:0'));
+
+    app.playRequests.at(-1)!.onEvent({ type: 'interrupted' });
+
+    expect(selectStarredRowStatus(app.state, buildSentence('d-1', 0))).toBe('idle');
+  });
+
   test('Play all plays each sentence once, in list order', async () => {
     const app = await launchWithStars();
 
