@@ -12,6 +12,9 @@ export const selectCurrentSentence = ({ playback }: RootState): Sentence | undef
 
 export const selectIsPlaying = (state: RootState): boolean => state.playback.status === 'playing';
 
+export const selectIsPlayingAll = (state: RootState): boolean =>
+  selectIsPlaying(state) && state.playback.scope === 'dialogue';
+
 export const selectPlayingStepKind = (state: RootState): StepKind | undefined =>
   selectIsPlaying(state) ? state.playback.step?.kind : undefined;
 

@@ -4,7 +4,7 @@ import { refreshConnectivity } from '@/store/device/thunks';
 import { selectIsAudioAvailable } from '@/store/downloads/selectors';
 import type { AppThunk } from '@/store/types';
 
-import { selectCanPlay, selectPlaybackRules } from './selectors';
+import { selectCanPlay, selectIsPlayingAll, selectPlaybackRules } from './selectors';
 import {
   playbackFailed,
   playbackFinished,
@@ -70,9 +70,8 @@ export function togglePlayback(): AppThunk {
 /** Plays the adjacent sentence, continuing Play All if it is running. */
 export function skipSentence(offset: -1 | 1): AppThunk {
   return (dispatch, getState) => {
-    const { status, scope, currentIndex } = getState().playback;
-    const isPlayingAll = status === 'playing' && scope === 'dialogue';
-    dispatch(startPlayback(currentIndex + offset, isPlayingAll ? 'dialogue' : 'sentence'));
+    const scope = selectIsPlayingAll(getState()) ? 'dialogue' : 'sentence';
+    dispatch(startPlayback(getState().playback.currentIndex + offset, scope));
   };
 }
 

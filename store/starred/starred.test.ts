@@ -97,6 +97,18 @@ describe('playback', () => {
     expect(app.state.progress).toEqual({});
   });
 
+  test.each([
+    ['current', 'd-1:5', ['d-1/5.mp3', 'd-1/0.mp3', 'd-2/1.mp3']],
+    ['next', 'd-1:0', ['d-1/5.mp3', 'd-2/1.mp3']],
+  ])('Play all continues after the %s sentence is unstarred', async (_name, id, expectedUris) => {
+    const app = await launchWithStars();
+    await app.runActions(loadStarredSentences(), playStarred('Starred'));
+
+    await app.runActions(removeStarWithUndo(id));
+
+    expect(app.playToEnd()).toEqual(expectedUris);
+  });
+
   test('offline, Play all skips sentences without a download', async () => {
     const app = await launchWithStars();
     await app.runActions(downloadDialogues(['d-2']), loadStarredSentences());
