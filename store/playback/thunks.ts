@@ -2,6 +2,7 @@ import { getFirstStep, getNextStep, type PlaybackScope } from '@/domain/playback
 import { deferRender } from '@/store/deferRender';
 import { refreshConnectivity } from '@/store/device/thunks';
 import { selectIsAudioAvailable } from '@/store/downloads/selectors';
+import { selectIsRecorderBusy } from '@/store/recording/selectors';
 import type { AppThunk } from '@/store/types';
 
 import { selectCanPlay, selectIsPlayingAll, selectPlaybackRules } from './selectors';
@@ -14,10 +15,13 @@ import {
   stepStarted,
 } from './slice';
 
-/** Does nothing when `sentenceIndex` is out of range, or while offline or recording. */
+/** Does nothing when `sentenceIndex` is out of range, a clip is unavailable, or while recording. */
 export function startPlayback(sentenceIndex: number, scope: PlaybackScope): AppThunk {
   return (dispatch, getState) => {
-    if (!selectCanPlay(getState())) return;
+    // The learner's recording is a local file, so it also plays offline.
+    const canPlay =
+      scope === 'recording' ? !selectIsRecorderBusy(getState()) : selectCanPlay(getState());
+    if (!canPlay) return;
     const step = getFirstStep({ ...selectPlaybackRules(getState()), scope }, sentenceIndex);
     if (step) dispatch(stepStarted({ step, scope }));
   };

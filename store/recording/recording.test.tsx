@@ -118,6 +118,14 @@ describe('a saved recording', () => {
     });
   });
 
+  test('plays after the connection of a streamed dialogue is lost', async () => {
+    await performAction(() => phone.setOnline(false));
+
+    await dispatchActions(startPlayback(0, 'recording'));
+
+    expect(phone.player.currentSound).toBe('recording');
+  });
+
   test('causes no request', () => {
     expect(phone.backend.requests).toEqual(['manifest', 'catalogue']);
   });
