@@ -121,7 +121,13 @@ describe('after a wrong, a correct and a revealed answer', () => {
     expect(listMissedIndices()).toEqual([2]);
   });
 
-  test('Star missed stars them, and never removes a star', async () => {
+  test('Star missed stars the missed sentences', async () => {
+    await dispatchActions(starMissedSentences());
+
+    expect(Object.keys(store.getState().stars)).toEqual(['s-0002-00', 's-0002-02']);
+  });
+
+  test('Star missed removes no existing star', async () => {
     await dispatchActions(starMissedSentences(), starMissedSentences());
 
     expect(Object.keys(store.getState().stars)).toEqual(['s-0002-00', 's-0002-02']);

@@ -49,9 +49,14 @@ describe('a recording in progress', () => {
     expect(Math.round(getRecording().durationMs / 1000)).toBe(10);
   });
 
-  test('is saved on backgrounding, and does not resume on return', async () => {
+  test('is saved on backgrounding', async () => {
     await performAction(() => phone.setForeground(false));
+
     expect(getRecording()).toBeDefined();
+  });
+
+  test('does not resume on foregrounding', async () => {
+    await performAction(() => phone.setForeground(false));
 
     await performAction(() => phone.setForeground(true));
 
