@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 interface AudioPreloader {
   /**
-   * Returns true when playing `uri` takes over a preloaded item, which iOS does even if the item
+   * Returns true when playing `uri` consumes a preloaded item, which iOS does even if the item
    * failed. Android stores only complete files, and keeps them until they are cleared.
    */
   consumeItem: (uri: string) => boolean;

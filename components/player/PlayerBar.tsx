@@ -16,7 +16,7 @@ import { PlayerBanner } from './PlayerBanner';
 import { RolePicker } from './RolePicker';
 import { TransportControls } from './TransportControls';
 
-/** The bottom bar. It gives way to the keyboard, since the dictation field has its own replay. */
+/** Hidden while the keyboard is visible; the dictation field has its own replay button. */
 export function PlayerBar(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

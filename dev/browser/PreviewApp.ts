@@ -99,7 +99,7 @@ export class PreviewApp {
     await sheet.waitFor({ state: 'detached' });
   }
 
-  /** Cuts only the API: the browser's own offline mode would also cut the bundled assets. */
+  /** Blocks only the API: the browser's offline mode would also block the bundled assets. */
   async setOnline(isOnline: boolean): Promise<void> {
     this.server.setFaults(isOnline ? [] : [{ pathPrefix: '/', kind: 'error' }]);
     await this.page.evaluate((value) => {

@@ -43,11 +43,11 @@ export function startExpo({ name, args, environment, inheritsTerminal }: ExpoCom
     throw new Error(`The ${name} Expo process exited with ${signal ?? `code ${exitCode}`}`);
   });
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     child.kill('SIGTERM');
     const timer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await Promise.allSettled([exited]);
     clearTimeout(timer);
   }
-  return { exited, stop };
+  return { exited, stop: stopProcess };
 }

@@ -104,7 +104,7 @@ test('the controls never keep showing playback that makes no progress', () =>
     },
   }));
 
-test('leaving the Player frees the speaker and the microphone after any input sequence', () =>
+test('leaving the Player releases audio output and the microphone after any input sequence', () =>
   assertProperty({
     async afterSequence() {
       await dispatchActions(closeDialogue());

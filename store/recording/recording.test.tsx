@@ -116,7 +116,7 @@ describe('a saved recording', () => {
     expect(phone.player).toMatchObject({ currentSound: 'recording', outputRate: 1 });
   });
 
-  test('leaves the normal audio route in place', () => {
+  test('restores the playback audio mode', () => {
     expect(phone.audio.mode).toMatchObject({
       allowsRecording: false,
       shouldRouteThroughEarpiece: false,

@@ -42,7 +42,7 @@ test('the field has autocorrect and suggestions off', () => {
   });
 });
 
-test('the bottom bar gives way to the keyboard while it is open', async () => {
+test('the bottom bar is hidden only while the keyboard is visible', async () => {
   const eventPrefix = Platform.OS === 'ios' ? 'keyboardWill' : 'keyboardDid';
   const event = { endCoordinates: { screenX: 0, screenY: 544, width: 390, height: 300 } };
 

@@ -31,7 +31,7 @@ describe('with one star', () => {
     await openTab('Starred');
   });
 
-  test("the row stands under its dialogue's title", () => {
+  test("the group's heading is the dialogue's title", () => {
     expect(screen.getByRole('heading', { name: 'One tea to go' })).toBeOnTheScreen();
   });
 

@@ -1,4 +1,4 @@
-/** Removes the invisible differences that editors introduce: decomposed Hangul and stray spaces. */
+/** Removes zero-width characters, composes Hangul (NFC) and collapses whitespace. */
 export function normalizeText(text: string): string {
   return text
     .replace(/[\u00AD\u200B\u2060\uFEFF]/g, '')
