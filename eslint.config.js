@@ -29,6 +29,7 @@ const importZones = [
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'test-results/']),
   expoConfig,
+  { rules: { curly: ['error', 'multi-line', 'consistent'] } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     settings: { 'import/resolver': { typescript: true } },

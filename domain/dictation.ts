@@ -63,8 +63,9 @@ function listHunks(expectedSpans: SpokenWord[][], typedSpans: SpokenWord[][]): H
   const hunks: Hunk[] = [];
   for (const { added, removed, value } of changes) {
     const isMatch = !added && !removed;
-    if (hunks.at(-1)?.isMatch !== isMatch)
+    if (hunks.at(-1)?.isMatch !== isMatch) {
       hunks.push({ isMatch, expectedWords: [], wrongWords: [] });
+    }
     hunks.at(-1)![removed ? 'wrongWords' : 'expectedWords'].push(...value.flat());
   }
   return hunks;

@@ -71,8 +71,9 @@ export function useAutoScroll(
         rowTop,
         rowHeight: rowHeight + 2 * listPadding,
       });
-      if (y !== null)
+      if (y !== null) {
         scrollViewRef.current?.scrollTo({ y, animated: layout.hasPositioned && isAnimated });
+      }
       layout.hasPositioned = true;
     }, LAYOUT_DEBOUNCE_MS);
   }, [checkIsDragging, isAnimated, listPadding, preferredEdge]);

@@ -70,8 +70,9 @@ function createSession(recorder: AudioRecorder): RecordingSession {
         // Both platforms reset the duration on stop.
         const durationMs = recorder.getStatus().durationMillis;
         await recorder.stop();
-        if (!recorder.uri)
+        if (!recorder.uri) {
           throw new Error(`recorder.uri must be set after stop, received ${recorder.uri}`);
+        }
         return { uri: recorder.uri, durationMs };
       } finally {
         await releaseRecorder(recorder);

@@ -19,8 +19,9 @@ function NextPickOffer(): ReactNode {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
   const nextPick = useAppSelector(selectNextPick);
-  if (!nextPick)
+  if (!nextPick) {
     return <AllDoneCard actionLabel={t('player.backToToday')} onAction={() => openTab('Today')} />;
+  }
   return (
     <Section title={t('player.upNext')}>
       <DialogueRow dialogue={nextPick} />

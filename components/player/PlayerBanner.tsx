@@ -16,8 +16,9 @@ export function PlayerBanner(): ReactNode {
   const mode = useAppSelector((state) => state.playback.mode);
   const isModeExplained = useAppSelector((state) => state.settings.explainedModes.includes(mode));
 
-  if (isBlockedOffline)
+  if (isBlockedOffline) {
     return <Banner variant="warning" icon="cloud-offline" message={t('player.offline')} />;
+  }
   if (hasFailed) {
     return (
       <Banner

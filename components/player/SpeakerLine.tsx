@@ -26,8 +26,9 @@ function useModeCaption(sentence: Sentence, isCurrent: boolean): string | null {
   const repetitionCount = useAppSelector((state) => state.settings.shadowRepetitionCount);
 
   if (isLearnerLine) return t('practice.you');
-  if (repetitionNumber)
+  if (repetitionNumber) {
     return t('common.position', { number: repetitionNumber, total: repetitionCount });
+  }
   if (!grade) return null;
   if (grade.isCorrect) return t('dictation.correct');
   if (grade.correctWordCount === grade.expectedWordCount) return t('dictation.extraWords');

@@ -21,11 +21,13 @@ export function RecordingControls({ sentence }: { sentence: Sentence }): ReactNo
   const recording = useAppSelector((state) => state.recording.recordings[sentence.id]);
   const canPlay = useAppSelector(selectCanPlay);
 
-  if (status === 'recording' || status === 'stopping')
+  if (status === 'recording' || status === 'stopping') {
     return <RecordingMeter sentence={sentence} />;
+  }
   if (status !== 'idle') return <RecordingBlockerPanel blocker={status} />;
-  if (recording)
+  if (recording) {
     return <ComparePanel sentence={sentence} recordingDurationMs={recording.durationMs} />;
+  }
   return (
     <Row gap="md">
       <Column isFlexible>

@@ -28,8 +28,9 @@ function SelectNewChip({ pick }: { pick: TodayPick }): ReactNode {
     dispatch(replacePick(pick.slot));
   }
 
-  if (!hasCandidate && !pick.isReplaced)
+  if (!hasCandidate && !pick.isReplaced) {
     return <Chip label={t('today.noCandidate')} disabled style={styles.readable} />;
+  }
   return (
     <Chip
       label={t('today.selectNew')}

@@ -10,8 +10,9 @@ interface StorageFault {
 function patchObjectStore({ method, keyPart, kind }: StorageFault): void {
   IDBObjectStore.prototype[method] = new Proxy(IDBObjectStore.prototype[method], {
     apply(target, store, parameters: unknown[]) {
-      if (!String(parameters.at(-1)).includes(keyPart))
+      if (!String(parameters.at(-1)).includes(keyPart)) {
         return Reflect.apply(target, store, parameters);
+      }
       if (kind === 'error') throw new Error(`injected ${method} fault for ${keyPart}`);
       return {};
     },

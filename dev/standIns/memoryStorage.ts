@@ -19,8 +19,9 @@ export class MemoryStorage implements KeyValueStorage {
 
   async getItem(key: string): Promise<string | null> {
     const value = this.values.get(key);
-    if (value && value.length > ANDROID_ROW_LIMIT_BYTES)
+    if (value && value.length > ANDROID_ROW_LIMIT_BYTES) {
       throw new Error(`Row too big to fit into CursorWindow: ${key}`);
+    }
     return value?.toString() ?? null;
   }
 

@@ -51,8 +51,9 @@ export async function readCatalogueIndex(storage: KeyValueStorage): Promise<Cata
 function parseContent(line: string | undefined, dialogue: DialogueSummary): DialogueContent {
   const content = dialogueContentSchema.parse(JSON.parse(line ?? ''));
   const dialogueId = content.sentences[0]?.dialogueId;
-  if (dialogueId !== dialogue.id)
+  if (dialogueId !== dialogue.id) {
     throw new Error(`shard line must hold ${dialogue.id}, received ${dialogueId}`);
+  }
   return content;
 }
 

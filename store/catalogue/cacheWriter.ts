@@ -24,8 +24,9 @@ const MAX_PREVIEW_LENGTH = 120;
 export class CacheWriteError extends Error {}
 
 async function writeValue(storage: KeyValueStorage, key: string, value: string): Promise<void> {
-  if (exceedsUtf8Size(value, MAX_VALUE_BYTES))
+  if (exceedsUtf8Size(value, MAX_VALUE_BYTES)) {
     throw new RangeError(`${key} must be at most ${MAX_VALUE_BYTES} bytes`);
+  }
   try {
     await storage.setItem(key, value);
   } catch (cause) {

@@ -22,8 +22,9 @@ export function refreshClock(): AppThunk {
 
 function updateConnectivity(isOnline: boolean): AppThunk {
   return (dispatch, getState) => {
-    if (isOnline !== getState().device.isOnline)
+    if (isOnline !== getState().device.isOnline) {
       dispatch(isOnline ? connectionRestored() : connectionLost());
+    }
   };
 }
 

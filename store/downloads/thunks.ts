@@ -35,8 +35,9 @@ function downloadDialogue(dialogueId: string): AppThunk<Promise<void>> {
       catalogueVersion === undefined ||
       downloadState === 'downloading' ||
       downloadState === 'done'
-    )
+    ) {
       return;
+    }
 
     const isCancelled = (): boolean => activeDownloads.get(dialogueId) !== attempt;
     activeDownloads.set(dialogueId, attempt);

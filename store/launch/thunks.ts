@@ -34,8 +34,10 @@ export function launchApp(): AppThunk<Promise<void>> {
     dispatch(recordsLoaded(records));
     if (catalogueIndex) dispatch(catalogueLoaded(catalogueIndex));
 
-    if (Object.values(getState().launch.recordHealth).includes('unreadable'))
+    if (Object.values(getState().launch.recordHealth).includes('unreadable')) {
       dispatch(launchBlocked());
-    else await dispatch(completeLaunch());
+    } else {
+      await dispatch(completeLaunch());
+    }
   };
 }

@@ -11,8 +11,9 @@ import { backUpRecord, writeRecord, type RecordName } from './recordStorage';
 function saveRecord(name: RecordName, rows: unknown[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storage }) => {
     const health = getState().launch.recordHealth[name];
-    if (health === 'unreadable')
+    if (health === 'unreadable') {
       throw new Error(`record ${name} was not read and must not be overwritten`);
+    }
     if (health === 'damaged') {
       await backUpRecord(storage, name);
       dispatch(recordBackedUp(name));

@@ -28,8 +28,9 @@ function createRecordKey(name: RecordName): string {
 function parseRecord<Row>(text: string, rowSchema: z.ZodType<Row>): StoredRecord<Row> {
   try {
     const envelope: unknown = JSON.parse(text);
-    if (versionSchema.parse(envelope).version > FORMAT_VERSION)
+    if (versionSchema.parse(envelope).version > FORMAT_VERSION) {
       return { rows: [], health: 'unreadable' };
+    }
     const rawRows = envelopeSchema.parse(envelope).rows;
     const rows = rawRows
       .map((rawRow) => rowSchema.safeParse(rawRow).data)

@@ -92,8 +92,9 @@ export const playbackSlice = createSlice({
       const sentence = state.sentences[state.currentIndex];
       state.status = 'playing';
       state.stepDurationMs = durationMs;
-      if (sentence && state.step?.kind === 'sentence')
+      if (sentence && state.step?.kind === 'sentence') {
         state.clipDurationsMs[sentence.id] = durationMs;
+      }
     },
     playbackPaused(state) {
       if (state.status === 'playing') state.status = 'paused';

@@ -27,8 +27,9 @@ const selectIsAnswerShown = (state: RootState, sentence: Sentence): boolean =>
   state.playback.mode === 'dictation' && selectAttempt(state, sentence.index).status !== 'typing';
 
 export function selectIsEnglishVisible(state: RootState, sentence: Sentence): boolean {
-  if (selectIsLearnerLine(state, sentence) && sentence.index > state.playback.lastRevealedIndex)
+  if (selectIsLearnerLine(state, sentence) && sentence.index > state.playback.lastRevealedIndex) {
     return false;
+  }
   return state.player.visibility.english || selectIsAnswerShown(state, sentence);
 }
 

@@ -28,8 +28,9 @@ export function registerRecordingListeners(startListening: StartListening): void
         while (!isStopping() && !(await condition(isStopping, METER_INTERVAL_MS))) {
           const status = session.getStatus();
           dispatch(inputMeasured(status));
-          if (!status.isRecording || status.durationMs >= limitMs)
+          if (!status.isRecording || status.durationMs >= limitMs) {
             dispatch(recordingStopRequested());
+          }
         }
         dispatch(recordingSaved({ sentenceId: sentence.id, recording: await session.stop() }));
       } catch {

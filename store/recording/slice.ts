@@ -51,8 +51,9 @@ export const recordingSlice = createSlice({
       { payload }: PayloadAction<{ sentenceId: string; recording: Recording }>,
     ) {
       state.status = 'idle';
-      if (payload.recording.durationMs >= MIN_RECORDING_DURATION_MS)
+      if (payload.recording.durationMs >= MIN_RECORDING_DURATION_MS) {
         state.recordings[payload.sentenceId] = payload.recording;
+      }
     },
     recordingPrevented(state, { payload: blocker }: PayloadAction<RecordingBlocker>) {
       state.status = blocker;

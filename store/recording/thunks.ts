@@ -9,11 +9,13 @@ function recordIfPermitted(permission: MicrophonePermission): AppThunk {
   return (dispatch, getState) => {
     if (getState().player.status !== 'ready' || selectIsRecorderBusy(getState())) return;
     dispatch(playbackStopped());
-    if (permission === 'granted') dispatch(recordingStarted());
-    else
+    if (permission === 'granted') {
+      dispatch(recordingStarted());
+    } else {
       dispatch(
         recordingPrevented(permission === 'denied' ? 'permissionDenied' : 'permissionNeeded'),
       );
+    }
   };
 }
 

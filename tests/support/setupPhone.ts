@@ -52,6 +52,7 @@ beforeEach(() => {
 afterEach(() => {
   jest.clearAllTimers();
   const unexpectedMessages = consoleMessages.filter((text) => !LIBRARY_WARNING_PATTERN.test(text));
-  if (unexpectedMessages.length > 0)
+  if (unexpectedMessages.length > 0) {
     throw new Error(`unexpected console output:\n${unexpectedMessages.join('\n')}`);
+  }
 });

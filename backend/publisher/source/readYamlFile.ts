@@ -63,8 +63,9 @@ function parseYaml(filePath: string, text: string): YamlResult {
 
   if (document.errors.length > 0) {
     const tabOffset = text.search(/^ *\t+ *\S/m);
-    if (tabOffset >= 0)
+    if (tabOffset >= 0) {
       return { problems: [createProblem(tabOffset, 'indentation must not use tabs')] };
+    }
 
     const problems = document.errors.map(({ pos, message }) =>
       createProblem(pos[0], `invalid YAML (${message})`),

@@ -42,8 +42,9 @@ export async function advanceTime(durationMs: number) {
 export async function waitUntil(condition: () => boolean) {
   await act(async () => {
     for (let elapsedMs = 0; !condition(); elapsedMs += TICK_MS) {
-      if (elapsedMs > WAIT_TIMEOUT_MS)
+      if (elapsedMs > WAIT_TIMEOUT_MS) {
         throw new Error(`${condition} was still false after ${WAIT_TIMEOUT_MS} simulated ms`);
+      }
       await runTick();
     }
   });

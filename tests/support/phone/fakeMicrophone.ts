@@ -40,8 +40,9 @@ export class FakeMicrophone {
           this.state = 'prepared';
         }),
       record: () => {
-        if (Platform.OS === 'ios' && !this.session.mode.allowsRecording)
+        if (Platform.OS === 'ios' && !this.session.mode.allowsRecording) {
           throw new Error('mode.allowsRecording must be true');
+        }
         if (this.state === 'prepared') this.state = 'recording';
       },
       getStatus: () => ({
