@@ -11,7 +11,7 @@ import { dialogueLoaded, dialogueLoadFailed, dialogueRequested } from './slice';
 /** Without `sentenceIndex`, an uncompleted dialogue opens at its saved position. */
 export function openDialogue(dialogueId: string, sentenceIndex?: number): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { settings, progress } = getState();
+    const { catalogue, settings, progress } = getState();
     const dialogue = selectDialoguesById(getState()).get(dialogueId) ?? null;
     dispatch(
       dialogueRequested({
@@ -24,6 +24,8 @@ export function openDialogue(dialogueId: string, sentenceIndex?: number): AppThu
     const { player } = getState();
     const isSuperseded = player.dialogue !== dialogue || player.status !== 'loading';
     if (isSuperseded) return;
+    const isSummaryOutdated = getState().catalogue.index !== catalogue.index;
+    if (isSummaryOutdated) return dispatch(openDialogue(dialogueId, sentenceIndex));
     if (!dialogue || !content) {
       dispatch(dialogueLoadFailed());
       return;

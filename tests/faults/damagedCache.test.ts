@@ -76,3 +76,12 @@ test('a shard that is unreadable even after the refetch causes no second refetch
 
   expect(app.api.fetchCatalogue).toHaveBeenCalledTimes(1);
 });
+
+test("the Player uses the new sentence count when a shard's refetch is a newer version", async () => {
+  await app.storage.multiRemove([SHARD_KEY]);
+  app.api.catalogue = buildCatalogue({ version: 2, sentenceCount: 7 });
+
+  await app.runActions(openDialogue('d-2'));
+
+  expect(app.state.player).toMatchObject({ status: 'ready', dialogue: { sentenceCount: 7 } });
+});
