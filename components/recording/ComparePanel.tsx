@@ -10,7 +10,11 @@ import { Column, Row, SplitRow } from '@/components/ui/Layout';
 import { RADIUS } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useColors } from '@/hooks/useColors';
-import { selectClipDurationMs, selectPlayingStepKind } from '@/store/playback/selectors';
+import {
+  selectCanPlay,
+  selectClipDurationMs,
+  selectPlayingStepKind,
+} from '@/store/playback/selectors';
 import { playbackStopped } from '@/store/playback/slice';
 import { startPlayback } from '@/store/playback/thunks';
 import { startRecording } from '@/store/recording/thunks';
@@ -51,6 +55,7 @@ function TrackRow({
   const colors = useColors();
   const track = TRACKS[scope];
   const isPlaying = useAppSelector((state) => selectPlayingStepKind(state) === track.stepKind);
+  const canPlay = useAppSelector((state) => scope === 'recording' || selectCanPlay(state));
   return (
     <Row gap="sm">
       <IconButton
@@ -60,6 +65,7 @@ function TrackRow({
         diameter={36}
         fill={isPlaying ? track.fill : 'controlFill'}
         color={isPlaying ? track.content : 'text'}
+        disabled={!canPlay && !isPlaying}
         onPress={() =>
           isPlaying ? dispatch(playbackStopped()) : dispatch(startPlayback(sentenceIndex, scope))
         }
@@ -96,6 +102,7 @@ export function ComparePanel({ sentence, recordingDurationMs }: ComparePanelProp
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const clipDurationMs = useAppSelector((state) => selectClipDurationMs(state, sentence));
+  const canPlay = useAppSelector(selectCanPlay);
   const trackProps = {
     sentenceIndex: sentence.index,
     longestDurationMs: Math.max(clipDurationMs, recordingDurationMs),
@@ -111,6 +118,7 @@ export function ComparePanel({ sentence, recordingDurationMs }: ComparePanelProp
           start={{
             label: t('recording.compare'),
             icon: 'swap-horizontal',
+            disabled: !canPlay,
             onPress: () => dispatch(startPlayback(sentence.index, 'comparison')),
           }}
           end={{

@@ -83,6 +83,9 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
     await app.pressButton(strings.recording.stop);
     await app.pressButton(strings.recording.compare);
     await capture('record-compare');
+    await app.getButton(strings.player.playAll).waitFor();
+    await app.setOnline(false);
+    await capture('record-compare-offline');
   },
 
   'network faults': async (app, capture) => {
@@ -91,6 +94,9 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
     await app.setOnline(false);
     await capture('player-offline');
     await app.setOnline(true);
+    server.setFaults([{ pathPrefix: '/media', kind: 'delay', delayMs: 3000 }]);
+    await app.pressSentence(1);
+    await capture('player-buffering');
     server.setFaults([{ pathPrefix: '/media', kind: 'error' }]);
     await app.pressSentence(0);
     await capture('player-stream-error');
