@@ -1,5 +1,5 @@
-import difference from 'lodash/difference';
-import partition from 'lodash/partition';
+import map from 'lodash/map';
+import union from 'lodash/union';
 import { alea as createSeededRandom } from 'seedrandom';
 
 import { DAILY_COUNT_RANGE, type DailyPick, type DailyPlan } from '@/types/records';
@@ -12,28 +12,31 @@ export interface PickPool {
 
 type PlanParameters = Pick<DailyPlan, 'date' | 'level' | 'dailyCount' | 'seed'>;
 
-/** Fisher–Yates over the sorted ids, so the order does not depend on the catalogue's order. */
-function shuffleIds(ids: readonly string[], seed: string): string[] {
+/** A lazy Fisher–Yates over the sorted ids, so the catalogue's order has no effect. */
+function* shuffleIds(ids: readonly string[], seed: string): Generator<string> {
   const getRandom = createSeededRandom(seed);
-  const shuffledIds = [...ids].sort();
-  for (let index = shuffledIds.length - 1; index > 0; index -= 1) {
-    const swapIndex = Math.floor(getRandom() * (index + 1));
-    const swappedId = shuffledIds[swapIndex]!;
-    shuffledIds[swapIndex] = shuffledIds[index]!;
-    shuffledIds[index] = swappedId;
+  const remainingIds = [...ids].sort();
+  for (let remainingCount = ids.length; remainingCount > 0; remainingCount -= 1) {
+    const index = Math.floor(getRandom() * remainingCount);
+    yield remainingIds[index]!;
+    remainingIds[index] = remainingIds[remainingCount - 1]!;
   }
-  return shuffledIds;
 }
 
 function listShownIds(plan: DailyPlan): string[] {
-  return [...plan.picks.map((pick) => pick.dialogueId), ...plan.swappedOutIds];
+  return union(map(plan.picks, 'dialogueId'), plan.swappedOutIds);
 }
 
-/** Lists the ids not shown today, in seeded order with uncompleted dialogues first. */
-function listCandidateIds(plan: DailyPlan, pool: PickPool): string[] {
-  const unseenIds = difference(shuffleIds(pool.dialogueIds, plan.seed), listShownIds(plan));
-  const [completedIds, uncompletedIds] = partition(unseenIds, pool.isCompleted);
-  return [...uncompletedIds, ...completedIds];
+/** Yields the ids not shown today, in seeded order with uncompleted dialogues first. */
+function* generateCandidateIds(plan: DailyPlan, pool: PickPool): Generator<string, undefined> {
+  const shownIds = listShownIds(plan);
+  const completedIds: string[] = [];
+  for (const dialogueId of shuffleIds(pool.dialogueIds, plan.seed)) {
+    if (shownIds.includes(dialogueId)) continue;
+    if (pool.isCompleted(dialogueId)) completedIds.push(dialogueId);
+    else yield dialogueId;
+  }
+  yield* completedIds;
 }
 
 export function hasPickCandidate(plan: DailyPlan, dialogueIds: readonly string[]): boolean {
@@ -46,7 +49,7 @@ export function fillDailyPlan(plan: DailyPlan, pool: PickPool): DailyPlan {
   const validPicks = plan.picks.filter((pick) => pool.dialogueIds.includes(pick.dialogueId));
   if (validPicks.length === plan.dailyCount) return plan;
 
-  const candidateIds = listCandidateIds(plan, pool);
+  const candidateIds = generateCandidateIds(plan, pool);
   const picks: DailyPick[] = [];
   for (let slot = 0; slot < plan.dailyCount; slot += 1) {
     const pick = plan.picks[slot];
@@ -54,7 +57,7 @@ export function fillDailyPlan(plan: DailyPlan, pool: PickPool): DailyPlan {
       picks.push(pick);
       continue;
     }
-    const dialogueId = candidateIds.shift();
+    const dialogueId = candidateIds.next().value;
     if (dialogueId !== undefined) picks.push({ dialogueId, replaced: false });
   }
   return { ...plan, picks };
@@ -73,7 +76,7 @@ export function createDailyPlan(parameters: PlanParameters, pool: PickPool): Dai
 /** Applies Select New. Returns `plan` itself when the slot is used or no candidate is left. */
 export function replaceDailyPick(plan: DailyPlan, slot: number, pool: PickPool): DailyPlan {
   const oldPick = plan.picks[slot];
-  const [dialogueId] = listCandidateIds(plan, pool);
+  const [dialogueId] = generateCandidateIds(plan, pool);
   if (!oldPick || oldPick.replaced || dialogueId === undefined) return plan;
   return {
     ...plan,

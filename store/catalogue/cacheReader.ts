@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 
+import { concatTables, type DialogueTable } from '@/domain/dialogueTable';
 import type { KeyValueStorage } from '@/services/storage';
 import { dialogueContentSchema, type DialogueContent, type DialogueSummary } from '@/types/content';
 import { catalogueMetaSchema, type CatalogueMeta } from '@/types/records';
@@ -11,15 +12,15 @@ const SHARD_BATCH_SIZE = 16;
 
 export interface CatalogueIndex {
   meta: CatalogueMeta;
-  dialogues: readonly DialogueSummary[];
+  table: DialogueTable;
 }
 
 /** The index was validated before it was written; doing so again would dominate the launch time. */
-function parseIndexPart(text: string | null, expectedLength: number): DialogueSummary[] {
+function parseIndexPart(text: string | null, expectedLength: number): DialogueTable {
   if (text?.length !== expectedLength) {
     throw new Error(`index part must have length ${expectedLength}, received ${text?.length}`);
   }
-  return JSON.parse(text) as DialogueSummary[];
+  return JSON.parse(text) as DialogueTable;
 }
 
 /** Returns null when the value is absent or corrupt. Rejects when the read itself fails. */
@@ -42,7 +43,7 @@ export async function readCatalogueIndex(storage: KeyValueStorage): Promise<Cata
         parseIndexPart(await storage.getItem(createIndexKey(meta, partIndex)), expectedLength),
       ),
     );
-    return { meta, dialogues: parts.flat() };
+    return { meta, table: concatTables(parts) };
   } catch {
     return null;
   }

@@ -1,6 +1,7 @@
 import truncate from 'lodash/truncate';
 
 import { validateDialogues, type RawCatalogue } from '@/domain/catalogueValidation';
+import { createDialogueTable } from '@/domain/dialogueTable';
 import { exceedsUtf8Size } from '@/domain/textSize';
 import type { KeyValueStorage } from '@/services/storage';
 import type { DialogueSummary } from '@/types/content';
@@ -105,13 +106,13 @@ export async function writeCatalogue(
     indexLengths: [],
   };
   const dialogues = await writeShards(storage, catalogue, meta, onProgress);
-  for (const { lines } of serializeInBatches(dialogues, (dialogue) => dialogue)) {
-    const indexPart = `[${lines.join(',')}]`;
+  for (const { items } of serializeInBatches(dialogues, (dialogue) => dialogue)) {
+    const indexPart = JSON.stringify(createDialogueTable(items));
     await writeValue(storage, createIndexKey(meta, meta.indexLengths.length), indexPart);
     meta.indexLengths.push(indexPart.length);
   }
   await writeValue(storage, META_KEY, JSON.stringify(meta));
-  return { meta, dialogues };
+  return { meta, table: createDialogueTable(dialogues) };
 }
 
 /** Deletes the keys of replaced versions and of interrupted updates. */

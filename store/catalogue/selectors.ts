@@ -2,31 +2,55 @@ import { createSelector } from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
 
 import { createSearchEntries, filterDialogues, type BrowseFilters } from '@/domain/browseFilters';
+import {
+  createDialogueTable,
+  getSummary,
+  listLevelIds,
+  type DialogueTable,
+} from '@/domain/dialogueTable';
 import type { RootState } from '@/store/types';
 import type { Level } from '@/types/catalogue';
 import type { DialogueSummary } from '@/types/content';
 
-const NO_DIALOGUES: readonly DialogueSummary[] = [];
+const EMPTY_TABLE = createDialogueTable([]);
 
-export const selectDialogues = (state: RootState): readonly DialogueSummary[] =>
-  state.catalogue.index?.dialogues ?? NO_DIALOGUES;
+type DialogueLookup = Pick<ReadonlyMap<string, DialogueSummary>, 'get' | 'has'>;
+
+export const selectDialogueTable = (state: RootState): DialogueTable =>
+  state.catalogue.index?.table ?? EMPTY_TABLE;
 
 export const selectHasCatalogue = (state: RootState): boolean => state.catalogue.index !== null;
 
-export const selectDialoguesById = createSelector([selectDialogues], (dialogues) => {
-  const dialoguesById = new Map<string, DialogueSummary>();
-  dialogues.forEach((dialogue) => dialoguesById.set(dialogue.id, dialogue));
-  return dialoguesById;
-});
-
-export const selectLevelDialogues = createSelector(
-  [selectDialogues, (_state: RootState, level: Level) => level],
-  (dialogues, level) => dialogues.filter((dialogue) => dialogue.level === level),
+/** `get` creates a summary on first use and returns the same object afterwards. */
+export const selectDialoguesById = createSelector(
+  [selectDialogueTable],
+  (table): DialogueLookup => {
+    const rowIndices = new Map<string, number>();
+    table.id.forEach((dialogueId, rowIndex) => rowIndices.set(dialogueId, rowIndex));
+    const summaries = new Array<DialogueSummary | undefined>(table.id.length);
+    return {
+      has: (dialogueId) => rowIndices.has(dialogueId),
+      get(dialogueId) {
+        const rowIndex = rowIndices.get(dialogueId);
+        return rowIndex === undefined
+          ? undefined
+          : (summaries[rowIndex] ??= getSummary(table, rowIndex));
+      },
+    };
+  },
 );
 
-export const selectTopics = createSelector([selectDialogues], (dialogues) =>
-  uniq(dialogues.map((dialogue) => dialogue.topic)),
+export const selectLevelIds = createSelector(
+  [selectDialogueTable, (_state: RootState, level: Level) => level],
+  listLevelIds,
 );
+
+const selectLevelDialogues = createSelector(
+  [selectLevelIds, selectDialoguesById],
+  (dialogueIds, dialoguesById) => dialogueIds.map((dialogueId) => dialoguesById.get(dialogueId)!),
+);
+
+export const selectTopics = createSelector([selectDialogueTable], (table) => uniq(table.topic));
 
 const selectSearchEntries = createSelector([selectLevelDialogues], createSearchEntries);
 

@@ -1,4 +1,4 @@
-import { selectDialogues } from '@/store/catalogue/selectors';
+import { selectDialogueTable } from '@/store/catalogue/selectors';
 import { matchChange } from '@/store/matchChange';
 import type { StartListening } from '@/store/types';
 
@@ -7,7 +7,7 @@ import { refreshDailyPlan } from './thunks';
 export function registerDailyPlanListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(
-      selectDialogues,
+      selectDialogueTable,
       (state) => state.device.localDate,
       (state) => state.settings,
     ),

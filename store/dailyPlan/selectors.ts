@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { hasPickCandidate, type PickPool } from '@/domain/dailyPicks';
-import { selectDialoguesById, selectLevelDialogues } from '@/store/catalogue/selectors';
+import { findSummary } from '@/domain/dialogueTable';
+import { selectDialogueTable, selectLevelIds } from '@/store/catalogue/selectors';
 import { selectIsCompleted } from '@/store/progress/selectors';
 import type { RootState } from '@/store/types';
 import type { DialogueSummary } from '@/types/content';
@@ -15,10 +16,7 @@ export interface TodayPick {
 
 export const selectDailyPlan = (state: RootState): DailyPlan | null => state.dailyPlan.plan;
 
-const selectPoolIds = createSelector(
-  [(state: RootState) => selectLevelDialogues(state, state.settings.level)],
-  (dialogues) => dialogues.map((dialogue) => dialogue.id),
-);
+const selectPoolIds = (state: RootState): string[] => selectLevelIds(state, state.settings.level);
 
 export const selectPickPool = (state: RootState): PickPool => ({
   dialogueIds: selectPoolIds(state),
@@ -26,10 +24,10 @@ export const selectPickPool = (state: RootState): PickPool => ({
 });
 
 export const selectTodayPicks = createSelector(
-  [selectDailyPlan, selectDialoguesById],
-  (plan, dialoguesById): TodayPick[] =>
+  [selectDailyPlan, selectDialogueTable],
+  (plan, table): TodayPick[] =>
     (plan?.picks ?? []).flatMap((pick, slot) => {
-      const dialogue = dialoguesById.get(pick.dialogueId);
+      const dialogue = findSummary(table, pick.dialogueId);
       return dialogue ? [{ slot, dialogue, isReplaced: pick.replaced }] : [];
     }),
 );

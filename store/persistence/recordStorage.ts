@@ -25,16 +25,14 @@ function createRecordKey(name: RecordName): string {
   return `records:${name}`;
 }
 
-function parseRecord<Row>(text: string, rowSchema: z.ZodType<Row>): StoredRecord<Row> {
+function parseRecord<Row>(text: string, rowSchema: z.ZodType<Row, Row>): StoredRecord<Row> {
   try {
     const envelope: unknown = JSON.parse(text);
     if (versionSchema.parse(envelope).version > FORMAT_VERSION) {
       return { rows: [], health: 'unreadable' };
     }
     const rawRows = envelopeSchema.parse(envelope).rows;
-    const rows = rawRows
-      .map((rawRow) => rowSchema.safeParse(rawRow).data)
-      .filter((row) => row !== undefined);
+    const rows = rawRows.filter((rawRow) => z.validate(rowSchema, rawRow));
     return { rows, health: rows.length === rawRows.length ? 'intact' : 'damaged' };
   } catch {
     return { rows: [], health: 'damaged' };
@@ -44,7 +42,7 @@ function parseRecord<Row>(text: string, rowSchema: z.ZodType<Row>): StoredRecord
 export async function readRecord<Row>(
   storage: KeyValueStorage,
   name: RecordName,
-  rowSchema: z.ZodType<Row>,
+  rowSchema: z.ZodType<Row, Row>,
 ): Promise<StoredRecord<Row>> {
   try {
     const text = await storage.getItem(createRecordKey(name));

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import maxBy from 'lodash/maxBy';
+import orderBy from 'lodash/orderBy';
 
-import { selectDialoguesById } from '@/store/catalogue/selectors';
+import { findSummary } from '@/domain/dialogueTable';
+import { selectDialogueTable } from '@/store/catalogue/selectors';
 import type { RootState } from '@/store/types';
 import type { DialogueSummary } from '@/types/content';
 
@@ -17,15 +18,15 @@ export const selectContinueTarget = createSelector(
   [
     (state: RootState) => state.settings.continueStudy,
     (state: RootState) => state.progress,
-    selectDialoguesById,
+    selectDialogueTable,
   ],
-  (isEnabled, progressById, dialoguesById): ContinueTarget | null => {
+  (isEnabled, progressById, table): ContinueTarget | null => {
     if (!isEnabled) return null;
-    const candidates = Object.values(progressById).filter(
-      ({ completedAt, dialogueId }) => completedAt === null && dialoguesById.has(dialogueId),
+    const uncompletedRows = Object.values(progressById).filter((row) => row.completedAt === null);
+    const progress = orderBy(uncompletedRows, 'lastOpenedAt', 'desc').find((row) =>
+      table.id.includes(row.dialogueId),
     );
-    const progress = maxBy(candidates, 'lastOpenedAt');
-    const dialogue = progress && dialoguesById.get(progress.dialogueId);
+    const dialogue = progress && findSummary(table, progress.dialogueId);
     if (!dialogue) return null;
     // A catalogue update may have shortened the dialogue.
     return {
