@@ -65,7 +65,6 @@ function updateCatalogue(): AppThunk<Promise<void>> {
       );
     }
     try {
-      await dispatch(pruneCache());
       const meta = await dispatch(getCurrentMeta()).catch(() => null);
       const revision = (meta?.revision ?? 0) + 1;
       const newIndex = await writeCatalogue(storage, catalogue, revision, (fraction) =>
