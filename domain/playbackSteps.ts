@@ -39,6 +39,11 @@ const FIXED_STEP_KINDS: Partial<Record<PlaybackScope, StepKind[]>> = {
   comparison: ['sentence', 'gap', 'recording'],
 };
 
+/** True for a scope that ignores the practice and repeat modes. */
+export function isFixedScope(scope: PlaybackScope): boolean {
+  return scope in FIXED_STEP_KINDS;
+}
+
 function listStepKinds(rules: PlaybackRules, sentenceIndex: number): StepKind[] {
   const sentence = rules.sentences[sentenceIndex];
   if (!sentence) return [];
@@ -70,7 +75,7 @@ export function getFirstStep(rules: PlaybackRules, sentenceIndex: number): Playb
 export function getNextStep(rules: PlaybackRules, step: PlaybackStep): PlaybackStep | null {
   const { sentenceIndex, stepIndex } = step;
   const stepInSentence = getStep(rules, sentenceIndex, stepIndex + 1);
-  if (stepInSentence || rules.scope in FIXED_STEP_KINDS) return stepInSentence;
+  if (stepInSentence || isFixedScope(rules.scope)) return stepInSentence;
 
   if (rules.repeatMode === 'sentence') {
     return step.kind === 'sentence'

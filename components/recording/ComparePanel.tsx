@@ -55,7 +55,7 @@ function TrackRow({
   const colors = useColors();
   const track = TRACKS[scope];
   const isPlaying = useAppSelector((state) => selectPlayingStepKind(state) === track.stepKind);
-  const canPlay = useAppSelector((state) => scope === 'recording' || selectCanPlay(state));
+  const canPlay = useAppSelector((state) => selectCanPlay(state, scope));
   return (
     <Row gap="sm">
       <IconButton

@@ -1,7 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
 
-import { getRepetitionNumber, type PlaybackRules, type StepKind } from '@/domain/playbackSteps';
+import {
+  getRepetitionNumber,
+  isFixedScope,
+  type PlaybackRules,
+  type PlaybackScope,
+  type StepKind,
+} from '@/domain/playbackSteps';
 import { selectIsAudioAvailable } from '@/store/downloads/selectors';
 import { selectIsRecorderBusy } from '@/store/recording/selectors';
 import type { RootState } from '@/store/types';
@@ -34,8 +40,9 @@ export const selectIsBlockedOffline = (state: RootState): boolean =>
   !state.device.isOnline &&
   !state.playback.sentences.every((sentence) => selectIsAudioAvailable(state, sentence));
 
-export const selectCanPlay = (state: RootState): boolean =>
-  !selectIsBlockedOffline(state) && !selectIsRecorderBusy(state);
+/** The learner's recording is a local file, so that scope also plays offline. */
+export const selectCanPlay = (state: RootState, scope?: PlaybackScope): boolean =>
+  (scope === 'recording' || !selectIsBlockedOffline(state)) && !selectIsRecorderBusy(state);
 
 export const selectPlaybackRules = ({ playback, settings }: RootState): PlaybackRules => ({
   sentences: playback.sentences,
@@ -49,6 +56,6 @@ export const selectPlaybackRules = ({ playback, settings }: RootState): Playback
 /** The one-based repetition in progress, or null when no Shadow step is running. */
 export function selectShadowRepetition({ playback, settings }: RootState): number | null {
   const { mode, scope, step } = playback;
-  if (mode !== 'shadow' || !step || (scope !== 'dialogue' && scope !== 'sentence')) return null;
+  if (mode !== 'shadow' || !step || isFixedScope(scope)) return null;
   return Math.min(getRepetitionNumber(step), settings.shadowRepetitionCount);
 }

@@ -1,8 +1,12 @@
-import { getFirstStep, getNextStep, type PlaybackScope } from '@/domain/playbackSteps';
+import {
+  getFirstStep,
+  getNextStep,
+  isFixedScope,
+  type PlaybackScope,
+} from '@/domain/playbackSteps';
 import { deferRender } from '@/store/deferRender';
 import { refreshConnectivity } from '@/store/device/thunks';
 import { selectIsAudioAvailable } from '@/store/downloads/selectors';
-import { selectIsRecorderBusy } from '@/store/recording/selectors';
 import type { AppThunk } from '@/store/types';
 
 import { selectCanPlay, selectIsPlayingAll, selectPlaybackRules } from './selectors';
@@ -18,10 +22,7 @@ import {
 /** Does nothing when `sentenceIndex` is out of range, a clip is unavailable, or while recording. */
 export function startPlayback(sentenceIndex: number, scope: PlaybackScope): AppThunk {
   return (dispatch, getState) => {
-    // The learner's recording is a local file, so it also plays offline.
-    const canPlay =
-      scope === 'recording' ? !selectIsRecorderBusy(getState()) : selectCanPlay(getState());
-    if (!canPlay) return;
+    if (!selectCanPlay(getState(), scope)) return;
     const step = getFirstStep({ ...selectPlaybackRules(getState()), scope }, sentenceIndex);
     if (step) dispatch(stepStarted({ step, scope }));
   };
@@ -58,7 +59,7 @@ export function handlePlaybackFailure(): AppThunk<Promise<void>> {
 export function togglePlayback(): AppThunk {
   return (dispatch, getState, { audio }) => {
     const { status, scope, mode, currentIndex, hasReachedEnd } = getState().playback;
-    const isResumable = status === 'paused' && (scope === 'dialogue' || scope === 'sentence');
+    const isResumable = status === 'paused' && !isFixedScope(scope);
     if (status === 'playing') {
       dispatch(playbackPaused());
       audio.pause();

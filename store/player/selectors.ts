@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectAttempt } from '@/store/dictation/selectors';
+import { selectCurrentSentence } from '@/store/playback/selectors';
 import type { RootState } from '@/store/types';
 import type { Sentence } from '@/types/catalogue';
 
@@ -44,7 +45,7 @@ export function selectIsTranslationVisible(state: RootState, sentence: Sentence)
 /** True when the panel below the current sentence needs the learner more than its text does. */
 export function selectIsPanelInUse(state: RootState): boolean {
   const { playback, recording } = state;
-  const sentence = playback.sentences[playback.currentIndex];
+  const sentence = selectCurrentSentence(state);
   if (!sentence) return false;
   if (playback.mode === 'dictation') return !selectIsAnswerShown(state, sentence);
   return recording.status !== 'idle' || sentence.id in recording.recordings;
