@@ -1,4 +1,5 @@
 import { SAMPLE_TITLE } from '@/dev/browser/PreviewApp';
+import { readFixtureCatalogue } from '@/dev/fixture/readFixture';
 
 import type { Scenario } from './scenario';
 import { injectStorageFault } from './storageFaults';
@@ -86,6 +87,31 @@ export const PLAYER_SCENARIOS: Record<string, Scenario> = {
     await app.getButton(strings.player.playAll).waitFor();
     await app.setOnline(false);
     await capture('record-compare-offline');
+  },
+
+  'perfect dictation': async (app, capture) => {
+    const { page, strings } = app;
+    const { dialogues, sentences } = readFixtureCatalogue();
+    const dialogue = dialogues.find(({ title }) => title === SAMPLE_TITLE);
+    await app.launchIntoSampleDialogue();
+    await app.selectMode('dictation');
+    for (const sentence of sentences.filter(({ dialogueId }) => dialogueId === dialogue?.id)) {
+      if (sentence.index > 0) await app.pressButton(strings.dictation.next);
+      await page.getByRole('textbox').fill(sentence.english);
+      await app.pressButton(strings.dictation.check);
+    }
+    await app.pressButton(strings.dictation.showScore);
+    await capture('dictation-perfect');
+  },
+
+  'recorder failure': async (app, capture) => {
+    await app.page.context().grantPermissions(['microphone']);
+    await app.launchIntoSampleDialogue();
+    await app.page.evaluate(() => {
+      navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('injected fault'));
+    });
+    await app.pressButton(app.strings.recording.record);
+    await capture('record-failed');
   },
 
   'network faults': async (app, capture) => {

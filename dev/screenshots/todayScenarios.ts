@@ -1,3 +1,6 @@
+import { readFixtureCatalogue } from '@/dev/fixture/readFixture';
+import { MAX_CATALOGUE_BYTES } from '@/types/catalogue';
+
 import type { Scenario } from './scenario';
 import { injectStorageFault } from './storageFaults';
 
@@ -72,6 +75,22 @@ export const TODAY_SCENARIOS: Record<string, Scenario> = {
     await app.getButton(strings.today.selectNew).nth(2).click();
     await app.getButton(strings.today.selectNew).first().click();
     await capture('today-no-candidate');
+  },
+
+  'oversized catalogue': async (app, capture) => {
+    const body = ' '.repeat(MAX_CATALOGUE_BYTES + 1);
+    await app.page.route('**/catalogue', (route) => route.fulfill({ body }));
+    await app.launchAndOnboard();
+    await app.page.getByText(app.strings.catalogue.tooLarge.title).waitFor();
+    await capture('today-too-large');
+  },
+
+  'empty level': async (app, capture) => {
+    const catalogue = readFixtureCatalogue();
+    catalogue.dialogues = catalogue.dialogues.filter(({ level }) => level !== 'B1');
+    await app.page.route('**/catalogue', (route) => route.fulfill({ json: catalogue }));
+    await app.launchAndOnboard('B1');
+    await capture('today-empty-level');
   },
 
   'low storage': async (app, capture) => {
